@@ -1,0 +1,20 @@
+import { defaultDatabaseDirectory, deleteDatabaseAsync } from 'expo-sqlite';
+
+/**
+ * Without a directory, a file is in the database folder. That folder's path is never stored,
+ * because iOS moves it when the app is updated.
+ */
+export type DatabaseFile = { name: string; directory?: string };
+
+export function databasePath(name: string): string {
+  return `${String(defaultDatabaseDirectory)}/${name}`;
+}
+
+/** A file that is not there counts as removed. */
+export async function removeDatabaseFile({ name, directory }: DatabaseFile): Promise<void> {
+  try {
+    await deleteDatabaseAsync(name, directory);
+  } catch (error) {
+    if (!/not found/.test(String(error))) throw error;
+  }
+}

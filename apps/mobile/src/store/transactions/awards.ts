@@ -1,0 +1,33 @@
+import { grantAward } from '../../db/awardRepo';
+import { findLongestRun } from '../../db/runRepo';
+import { findSessions } from '../../db/sessionRepo';
+import type { Sql } from '../../db/sql';
+import { findWaterDays } from '../../db/waterRepo';
+import { deservedAwards, type BadgeFacts, type BadgeKey } from '../../rules/badges';
+import { mondayOf, sundayOf, type Day } from '../../rules/days';
+import type { Visit } from './visit';
+
+type WeekRecords = Omit<BadgeFacts, 'runLength'> & { monday: Day };
+
+export async function readWeekAround(sql: Sql, day: Day): Promise<WeekRecords> {
+  const [monday, sunday] = [mondayOf(day), sundayOf(day)];
+  return {
+    monday,
+    sessions: await findSessions(sql, monday, sunday),
+    waterDays: await findWaterDays(sql, monday, sunday),
+  };
+}
+
+/** Gives the badges that are newly earned. */
+export async function grantAwards({ sql, now }: Visit, week: WeekRecords): Promise<BadgeKey[]> {
+  const facts = { ...week, runLength: await findLongestRun(sql) };
+  const earned: BadgeKey[] = [];
+  for (const award of deservedAwards(week.monday, facts, now)) {
+    if (await grantAward(sql, award)) earned.push(award.badge);
+  }
+  return earned;
+}
+
+export async function grantAwardsAround(visit: Visit, day: Day): Promise<BadgeKey[]> {
+  return grantAwards(visit, await readWeekAround(visit.sql, day));
+}

@@ -1,0 +1,14 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import type { Ink } from '../theme/palette';
+import { usePalette } from '../theme/usePalette';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type IconProps = { name: IconName; size?: number; ink?: Ink };
+
+/** Hidden from screen readers: the text or the control beside it carries the meaning. */
+export function Icon({ name, size = 20, ink = 'text' }: IconProps): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[ink]} />;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import type { Ink } from '../theme/palette';
+import { TIGHT_TEXT_SCALE, typeface } from '../theme/scale';
+import { usePalette } from '../theme/usePalette';
+
+type TextProps = NativeTextProps & {
+  variant?: keyof typeof typeface;
+  ink?: Ink;
+  centered?: boolean;
+  /** For a cell too narrow to follow the phone's text size all the way. */
+  tight?: boolean;
+};
+
+export function Text({
+  variant = 'body',
+  ink = 'text',
+  centered,
+  tight,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
+      {...props}
+      style={[styles[variant], centered && styles.centered, { color: palette[ink] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...typeface, centered: { textAlign: 'center' } });

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { useStored } from '../../hooks/store';
+import { useWords } from '../../i18n/words';
+import { totalKcalOf } from '../../rules/calories';
+import { subjectsOf, totalMinutes } from '../../rules/training';
+import { selectProfile, selectToday } from '../../store/selectors/diary';
+import { selectRepeats } from '../../store/selectors/home';
+import { Row } from '../../ui/Row';
+import { RowList } from '../../ui/RowList';
+import type { OpensLog } from '../sessions/SessionList';
+
+export function RepeatList({ onLog }: OpensLog): ReactElement | null {
+  const { t, say, dates } = useWords();
+  const repeats = useStored(selectRepeats);
+  const today = useStored(selectToday);
+  const { weightKg } = useStored(selectProfile);
+  if (repeats.length === 0) return null;
+  return (
+    <RowList>
+      {repeats.map(({ id, date, entries }, index) => (
+        <Row
+          key={id}
+          icon="repeat"
+          testID={`home-repeat-${index}`}
+          title={t('home.repeat', {
+            day: dates.relative(date, today),
+            subjects: say.subjects(subjectsOf(entries)),
+          })}
+          subtitle={t('home.repeatDetail', {
+            minutes: totalMinutes(entries),
+            kcal: totalKcalOf(entries, weightKg),
+          })}
+          onPress={() => onLog({ efforts: entries })}
+        />
+      ))}
+    </RowList>
+  );
+}

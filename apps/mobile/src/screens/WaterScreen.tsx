@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { AddWaterButton } from '../features/water/AddWaterButton';
+import { CustomAmount } from '../features/water/CustomAmount';
+import { WaterEntries } from '../features/water/WaterEntries';
+import { WaterProgress } from '../features/water/WaterProgress';
+import { useWords } from '../i18n/words';
+import { BOTTLE_ML, GLASS_ML } from '../rules/water';
+import { Card } from '../ui/Card';
+import { Grid } from '../ui/Grid';
+import { BackHeader } from '../ui/headers';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+
+export function WaterScreen(): ReactElement {
+  const { t } = useWords();
+  return (
+    <Screen header={<BackHeader title={t('water.title')} />}>
+      <Card>
+        <WaterProgress large testID="water-total" />
+      </Card>
+      <Grid>
+        {[GLASS_ML, BOTTLE_ML].map((amountMl) => (
+          <AddWaterButton key={amountMl} amountMl={amountMl} testID={`water-add-${amountMl}`} />
+        ))}
+      </Grid>
+      <CustomAmount />
+      <Section title={t('water.entries')}>
+        <WaterEntries />
+      </Section>
+    </Screen>
+  );
+}

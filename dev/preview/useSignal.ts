@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Signal } from '../standIns/signal';
+
+export function useSignal<Value>({ subscribe, get }: Signal<Value>): Value {
+  return useSyncExternalStore(subscribe, get);
+}

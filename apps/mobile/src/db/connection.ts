@@ -20,11 +20,8 @@ export type Connection = {
 async function openDiaryFile(): Promise<SQLiteDatabase> {
   const database = await openDatabaseAsync(DIARY_FILE, { useNewConnection: true });
   try {
-    const format = await readFormat(database);
-    // Freed pages leave the file with each commit, so erasing needs no second step that could fail.
-    if (format === 0) await database.execAsync('PRAGMA auto_vacuum = FULL');
     // Foreign keys come on afterwards: a migration that rebuilds a table must not cascade.
-    await upgradeFormat(database, format);
+    await upgradeFormat(database, await readFormat(database));
     await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     return database;
   } catch (error) {

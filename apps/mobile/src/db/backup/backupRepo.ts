@@ -6,10 +6,17 @@ import { forEachBatch, insertBatch, type ProgressListener } from './batches';
 import { checkRecords } from './checkRecords';
 import { checkStructure } from './checkStructure';
 import { recordTables } from './recordTables';
+import { addWitnesses, dropWitnesses } from './witnesses';
 
 /** Fails if something is at the path already. */
 export async function copyDiaryTo(sql: Sql, path: string): Promise<void> {
   await sql.runAsync('VACUUM INTO ?', [path]);
+  await sql.runAsync('ATTACH ? AS backup', [path]);
+  try {
+    await addWitnesses(sql, 'backup');
+  } finally {
+    await sql.execAsync('DETACH backup');
+  }
 }
 
 /** Checks our own copy of a picked file and brings it up to the current format, or refuses it. */
@@ -20,7 +27,9 @@ export async function vetBackup(
   onProgress: ProgressListener,
 ): Promise<void> {
   try {
-    await upgradeFormat(file, await checkStructure(file, bytes));
+    const format = await checkStructure(file, bytes);
+    await dropWitnesses(file);
+    await upgradeFormat(file, format);
     await checkRecords(file, recordTables(today), onProgress);
   } catch (error) {
     if (error instanceof Refusal || isDiskFull(error)) throw error;

@@ -4,22 +4,35 @@ import { LIMITS } from '../../rules/limits';
 import { Refusal } from '../../rules/refusal';
 import { readFormat, upgradeFormat } from '../format';
 import { selectValue, type Sql } from '../sql';
+import { addWitnesses, WITNESS_PREFIX } from './witnesses';
 
-function describeSchema(sql: Sql): Promise<string | null> {
-  return selectValue<string>(
-    sql,
-    "SELECT group_concat(sql, ';' ORDER BY name) FROM sqlite_schema WHERE name != 'sqlite_stat1'",
-  );
+type SchemaObject = { name: string; sql: string | null };
+
+function listSchema(sql: Sql): Promise<SchemaObject[]> {
+  // A database browser may leave its statistics behind.
+  return sql.getAllAsync("SELECT name, sql FROM sqlite_schema WHERE name != 'sqlite_stat1'");
 }
 
-async function schemaOfFormat(format: number): Promise<string | null> {
+async function schemaOfFormat(format: number): Promise<SchemaObject[]> {
   const blank = await openDatabaseAsync(':memory:', { useNewConnection: true });
   try {
     await upgradeFormat(blank, 0, format);
-    return await describeSchema(blank);
+    await addWitnesses(blank, 'main');
+    return await listSchema(blank);
   } finally {
     await blank.closeAsync();
   }
+}
+
+function areAmong(some: SchemaObject[], all: SchemaObject[]): boolean {
+  return some.every(({ name, sql }) => all.some((one) => one.name === name && one.sql === sql));
+}
+
+async function hasSchemaOfFormat(file: Sql, format: number): Promise<boolean> {
+  const found = await listSchema(file);
+  const allowed = await schemaOfFormat(format);
+  const required = allowed.filter(({ name }) => !name.startsWith(WITNESS_PREFIX));
+  return areAmong(found, allowed) && areAmong(required, found);
 }
 
 export function checkSize(bytes: number | null): void {
@@ -47,7 +60,7 @@ export async function checkStructure(file: Sql, bytes: number | null): Promise<n
   // SQLite pads a last page that was cut short, and may not notice.
   if (bytes && expectedBytes && bytes < expectedBytes) throw new Refusal('damagedFile');
 
-  if ((await describeSchema(file)) !== (await schemaOfFormat(format))) {
+  if (!(await hasSchemaOfFormat(file, format))) {
     throw new Refusal('alteredTables');
   }
   if ((await selectValue(file, 'PRAGMA integrity_check(1)')) !== 'ok') {

@@ -1,4 +1,4 @@
-import { emptyTables } from '../../db/emptyTables';
+import { emptyTables, releaseFreePages } from '../../db/emptyTables';
 import { removeFlag } from '../../device/flagStorage';
 import { DEFAULT_PREFERENCES } from '../../rules/preferences';
 import { phoneChanged } from '../slices/phone';
@@ -11,10 +11,11 @@ import { removeAllCopies } from './copies';
  * could not be cleared.
  */
 export function eraseEverything(): Thunk<boolean> {
-  return async (dispatch, _getState, { scheduler, inbox, alarmQueue }) => {
+  return async (dispatch, _getState, { db, scheduler, inbox, alarmQueue }) => {
     await alarmQueue(() => dispatch(commit(({ sql }) => emptyTables(sql))));
     dispatch(phoneChanged({ preferences: DEFAULT_PREFERENCES, remindersBlocked: false }));
     const outcomes = await Promise.allSettled([
+      db.read(releaseFreePages),
       scheduler.cancelAll(),
       inbox.dismissDelivered(),
       removeFlag('preferences'),

@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }: StackProps<'welcome'>): ReactEleme
     >
       <Column centered gap="xs" style={styles.brand}>
         <Logo size={72} />
-        <Text role="heading" variant="title">
+        <Text headingLevel={1} variant="title">
           {t('common.appName')}
         </Text>
         <Text variant="reading" ink="muted" centered>

@@ -35,7 +35,7 @@ export function Chip({
       {icon && <Icon name={icon} size={14} ink={iconInk} />}
       <Text
         variant="control"
-        ink={variant === 'pill' && !checked ? 'muted' : 'text'}
+        ink={checked === false && variant !== 'cell' ? 'muted' : 'text'}
         tight={variant === 'seventh'}
         centered
         style={styles.label}

@@ -8,7 +8,7 @@ type ExplainerProps = { title: string; text: string };
 export function Explainer({ title, text }: ExplainerProps): ReactElement {
   return (
     <Card>
-      <Text role="heading" variant="strong">
+      <Text headingLevel={2} variant="strong">
         {title}
       </Text>
       <Text ink="muted">{text}</Text>

@@ -70,7 +70,7 @@ export function LineChart({ points }: LineChartProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: space.sm, height: HEIGHT },
+  chart: { flexDirection: 'row', gap: space.sm, height: HEIGHT, marginBottom: space.sm },
   plot: { flex: 1, overflow: 'hidden' },
   axis: { minWidth: 48, alignItems: 'flex-end', justifyContent: 'space-between' },
   flatAxis: { justifyContent: 'center' },

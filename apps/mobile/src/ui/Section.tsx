@@ -17,7 +17,13 @@ export function Section({ title, titleTestID, link, children }: SectionProps): R
   return (
     <Column>
       <Line spread wrap style={link ? styles.headWithLink : styles.head}>
-        <Text role="heading" variant="label" ink="muted" testID={titleTestID} style={styles.title}>
+        <Text
+          headingLevel={2}
+          variant="label"
+          ink="muted"
+          testID={titleTestID}
+          style={styles.title}
+        >
           {title}
         </Text>
         {link && (

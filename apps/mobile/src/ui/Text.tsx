@@ -9,6 +9,7 @@ type TextProps = NativeTextProps & {
   variant?: keyof typeof typeface;
   ink?: Ink;
   centered?: boolean;
+  headingLevel?: 1 | 2;
   /** For a cell too narrow to follow the phone's text size all the way. */
   tight?: boolean;
 };
@@ -17,6 +18,7 @@ export function Text({
   variant = 'body',
   ink = 'text',
   centered,
+  headingLevel,
   tight,
   style,
   ...props
@@ -24,6 +26,8 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
       {...props}

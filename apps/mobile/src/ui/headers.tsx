@@ -21,7 +21,7 @@ export function LargeHeader({ title, overline, end }: LargeHeaderProps): ReactEl
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text headingLevel={1} variant="title">
           {title}
         </Text>
       </Column>
@@ -43,7 +43,7 @@ export function BackHeader({ title }: BackHeaderProps): ReactElement {
         testID="back"
         onPress={() => navigation.goBack()}
       />
-      <Text role="heading" variant="heading" tight style={styles.title}>
+      <Text headingLevel={1} variant="heading" tight style={styles.title}>
         {title}
       </Text>
     </Line>

@@ -13,7 +13,7 @@ export function GuideText({ markdown }: GuideTextProps): ReactElement {
   const styles = useStyles();
   const rules: RenderRules = {
     heading2: ({ key }, children) => (
-      <View key={key} accessible role="heading" style={styles.headingBlock}>
+      <View key={key} accessible role="heading" aria-level={2} style={styles.headingBlock}>
         {children}
       </View>
     ),

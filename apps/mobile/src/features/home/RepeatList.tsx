@@ -23,7 +23,7 @@ export function RepeatList({ onLog }: OpensLog): ReactElement | null {
           key={id}
           icon="repeat"
           testID={`home-repeat-${index}`}
-          title={t('home.repeat', {
+          title={t(date === today ? 'home.repeatToday' : 'home.repeat', {
             day: dates.relative(date, today),
             subjects: say.subjects(subjectsOf(entries)),
           })}

@@ -25,7 +25,6 @@ export function TodaySection({ onLog, onOpenWeek }: TodaySectionProps): ReactEle
       {isDiaryEmpty && (
         <BlankCard
           title={t('home.empty')}
-          detail={t('home.emptyDetail')}
           action={{ label: t('common.logWorkout'), onPress: () => onLog() }}
         />
       )}

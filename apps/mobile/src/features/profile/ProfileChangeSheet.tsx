@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useWords } from '../../i18n/words';
-import type { Profile } from '../../rules/profile';
-import { changeProfile } from '../../store/thunks/profile';
+import type { BadgeKey } from '../../rules/badges';
+import type { Thunk } from '../../store/state';
 import { Button } from '../../ui/Button';
 import type { NumberFieldProps } from '../../ui/Field';
 import { Sheet, type Closable } from '../../ui/overlay/Sheet';
@@ -16,7 +16,7 @@ type FieldWiring = Pick<
 type ProfileChangeSheetProps = Closable & {
   title: string;
   /** Null while the field holds nothing valid. */
-  change: Partial<Profile> | null;
+  change: Thunk<BadgeKey[]> | null;
   children: (field: FieldWiring) => ReactNode;
 };
 
@@ -33,7 +33,7 @@ export function ProfileChangeSheet({
 
   function save(): void {
     setHasTriedToSave(true);
-    if (change) void record('save', changeProfile(change)).then((isSaved) => isSaved && onClose());
+    if (change) void record('save', change).then((isSaved) => isSaved && onClose());
   }
 
   return (

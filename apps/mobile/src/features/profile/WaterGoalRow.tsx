@@ -4,6 +4,7 @@ import { useStored } from '../../hooks/store';
 import { useWords } from '../../i18n/words';
 import { readWaterGoal } from '../../rules/water';
 import { selectProfile } from '../../store/selectors/diary';
+import { changeProfile } from '../../store/thunks/profile';
 import type { Closable } from '../../ui/overlay/Sheet';
 import { useDisclosure } from '../../ui/overlay/useDisclosure';
 import { Row } from '../../ui/Row';
@@ -18,7 +19,7 @@ function WaterGoalSheet({ goalMl, onClose }: Closable & { goalMl: number }): Rea
   return (
     <ProfileChangeSheet
       title={t('water.title')}
-      change={waterGoalMl === null ? null : { waterGoalMl }}
+      change={waterGoalMl === null ? null : changeProfile({ waterGoalMl })}
       onClose={onClose}
     >
       {(field) => (

@@ -6,6 +6,7 @@ import {
   formOfProfile,
   physiqueOf,
   readProfileForm,
+  type ProfileForm,
 } from '../../rules/profileForm';
 import { selectSavedProfile, selectToday } from '../../store/selectors/diary';
 import { saveProfile } from '../../store/thunks/profile';
@@ -23,8 +24,9 @@ type ProfileEditor = {
 export function useProfileEditor(): ProfileEditor {
   const record = useRecord();
   const saved = useStored(selectSavedProfile);
-  const [untouched] = useState(saved ? formOfProfile(saved) : BLANK_PROFILE_FORM);
-  const [form, setForm] = useState(untouched);
+  const untouched = saved ? formOfProfile(saved) : BLANK_PROFILE_FORM;
+  const [edits, setEdits] = useState<Partial<ProfileForm>>({});
+  const form = { ...untouched, ...edits };
   const [rejectedSaves, setRejectedSaves] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
   const reading = readProfileForm(form, useStored(selectToday), saved);
@@ -43,7 +45,7 @@ export function useProfileEditor(): ProfileEditor {
       form,
       reading,
       hasTriedToSave: rejectedSaves > 0,
-      onChange: (change) => setForm((before) => ({ ...before, ...change })),
+      onChange: (change) => setEdits((before) => ({ ...before, ...change })),
     },
     hasChanges: JSON.stringify(form) !== JSON.stringify(untouched),
     isSaved,

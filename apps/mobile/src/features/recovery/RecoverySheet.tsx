@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { dotted } from '../../i18n/phrases';
 import { useWords, type Words } from '../../i18n/words';
 import type { GroupStatus } from '../../rules/recovery';
 import type { Group } from '../../rules/training';
@@ -16,13 +15,13 @@ function explain({ t }: Words, { last, daysSince, daysThisWeek }: GroupStatus): 
   if (!last) return t('recovery.never');
   const dayName = (['today', 'yesterday'] as const)[daysSince];
   const when = dayName ? t(`common.${dayName}`) : t('recovery.daysAgo', { count: daysSince });
-  return dotted(
+  return [
     t('recovery.last', {
       when: when.toLowerCase(),
       intensity: t(`intensity.${last.intensity}`).toLowerCase(),
     }),
     t('recovery.daysThisWeek', { count: daysThisWeek }),
-  );
+  ].join('\n');
 }
 
 export function RecoverySheet({ statuses, onChoose, onClose }: RecoverySheetProps): ReactElement {

@@ -21,7 +21,12 @@ export function headlineText({ t, say }: Words, headline: Headline): string {
   return capitalized(t(`advice.${headline.kind}`, { groups, count: isPlural ? 2 : 1 }));
 }
 
-export function suggestionText({ t, say }: Words, { suggestion, statuses }: Advice): string {
+export function suggestionText({ t, say }: Words, advice: Advice): string {
+  const { headline, suggestion, statuses } = advice;
+  // The suggestion depends on yesterday alone, but "you're rested" would jar just after a workout.
+  if (suggestion.kind === 'anyGroup' && headline.kind === 'trainedToday') {
+    return t('advice.anyGroupEarlier');
+  }
   if (suggestion.kind !== 'someGroups') return t(`advice.${suggestion.kind}`);
   const names = suggestion.groups.map((group) => {
     const isDone = statuses.some((status) => status.group === group && status.state === 'trained');

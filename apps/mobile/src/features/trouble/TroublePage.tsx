@@ -14,7 +14,7 @@ export function TroublePage({ title, detail, children }: TroublePageProps): Reac
     <Screen>
       <Column centered gap="md" style={styles.message}>
         <IconTile large icon="warning" tone="warning" />
-        <Text role="heading" variant="heading" centered>
+        <Text headingLevel={1} variant="heading" centered>
           {title}
         </Text>
         <Text variant="reading" ink="muted" centered>

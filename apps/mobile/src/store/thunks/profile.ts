@@ -4,7 +4,7 @@ import type { Profile } from '../../rules/profile';
 import { selectIsOnboarded } from '../selectors/diary';
 import { selectLanguageChoice } from '../selectors/phone';
 import type { Thunk } from '../state';
-import { amendProfile, writeProfile } from '../transactions/profile';
+import { amendProfile, writeProfile, writeWeighIn } from '../transactions/profile';
 import { commit } from './access';
 import { changePreferences } from './preferences';
 
@@ -18,6 +18,10 @@ export function saveProfile(details: Omit<Profile, 'language'>): Thunk<BadgeKey[
 
 export function changeProfile(change: Partial<Profile>): Thunk<BadgeKey[]> {
   return commit((visit) => amendProfile(visit, change));
+}
+
+export function weighIn(weightKg: number): Thunk<BadgeKey[]> {
+  return commit((visit) => writeWeighIn(visit, weightKg));
 }
 
 export function chooseLanguage(language: LanguageChoice): Thunk {

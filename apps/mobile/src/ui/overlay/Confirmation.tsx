@@ -34,7 +34,7 @@ export function Confirmation({
   return (
     <Overlay variant="dialog" label={title} onDismiss={onCancel}>
       <Scroller contentContainerStyle={styles.content}>
-        <Text role="heading" variant="heading" tight>
+        <Text headingLevel={2} variant="heading" tight>
           {title}
         </Text>
         <Text ink="muted">{detail}</Text>

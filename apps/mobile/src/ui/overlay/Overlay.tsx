@@ -1,6 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, size, space } from '../../theme/scale';
@@ -26,6 +33,7 @@ export function Overlay({ variant, label, onDismiss, children }: OverlayProps): 
   // This runs before the portal has drawn anything, so a field in the overlay keeps its focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     // The newest listener hears first, so Android's back button closes this before any screen.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss?.();

@@ -25,7 +25,8 @@ export function OverlayHost({ children }: WithChildren): ReactElement {
   const [layers, setLayers] = useState(new Map<string, ReactNode>());
   const place = useCallback<Place>((id, layer) => {
     setLayers(
-      (before) => new Map([...new Map(before).set(id, layer)].filter(([, shown]) => shown !== null)),
+      (before) =>
+        new Map([...new Map(before).set(id, layer)].filter(([, shown]) => shown !== null)),
     );
   }, []);
   const covered = layers.size > 0 && { 'aria-hidden': true, inert: true };

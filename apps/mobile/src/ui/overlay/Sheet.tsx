@@ -18,7 +18,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   return (
     <Overlay variant="sheet" label={title} onDismiss={onClose}>
       <Line style={styles.header}>
-        <Text role="heading" variant="heading" tight style={styles.title}>
+        <Text headingLevel={2} variant="heading" tight style={styles.title}>
           {title}
         </Text>
         <SquareButton

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 // Steps through the preview's screens, shared by the browser tests, the screenshots and the benchmark.
 
@@ -23,4 +24,11 @@ export async function startFromBackup(page: Page, buffer: Buffer): Promise<void>
   await pickBackup(page, 'onboarding-restore', buffer);
   await tap(page, 'confirm');
   await page.getByTestId('home-log').waitFor();
+}
+
+/** From Settings. */
+export async function downloadBackup(page: Page): Promise<Buffer> {
+  const download = page.waitForEvent('download');
+  await tap(page, 'settings-backup');
+  return readFile(await (await download).path());
 }

@@ -7,7 +7,6 @@ import { serve } from './serve';
 import { tour } from './tour';
 
 const TODAY = '2027-01-07';
-const SETTLING_MS = 300;
 
 const { values: options } = parseArgs({
   options: {
@@ -41,7 +40,6 @@ async function takeScreenshots(): Promise<void> {
 
   let count = 0;
   await tour(page, TODAY, async (name) => {
-    await page.waitForTimeout(SETTLING_MS);
     await page.screenshot({
       path: join(folder, `${String(++count).padStart(2, '0')}-${name}.png`),
     });

@@ -1,32 +1,53 @@
-import type { Page } from '@playwright/test';
+import type { JSHandle, Page } from '@playwright/test';
 
-/** Runs with the app closed, so that nothing holds the browser's files, and then reopens it. */
-async function withAppClosed<Result>(page: Page, work: () => Promise<Result>): Promise<Result> {
+type StoredFiles = JSHandle<FileSystemFileHandle[]>;
+
+/** expo-sqlite puts a header of this size in front of each file's content. */
+const HEADER_BYTES = 4096;
+
+/** Closes the app, so that nothing holds the browser's database files, and reopens it afterwards. */
+async function withStoredFiles<Result>(
+  page: Page,
+  work: (files: StoredFiles) => Promise<Result>,
+): Promise<Result> {
   const address = page.url();
   await page.goto(new URL('/metadata.json', address).href);
-  const result = await work();
+  const files = await page.evaluateHandle(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const found = (await Array.fromAsync(folder.values())).filter((entry) => entry.kind === 'file');
+    for (const file of found) {
+      // The closed app's worker takes a moment to let go.
+      let writer: FileSystemWritableFileStream | null = null;
+      while (!writer) writer = await file.createWritable().catch(() => null);
+      await writer.abort();
+    }
+    return found;
+  });
+  const result = await work(files);
   await page.goto(address);
   return result;
 }
 
-/** Overwrites the start of the stored database, as a failing disk might. */
+/** Searches the raw bytes of the database, its journal and any copies. */
+export function storedDiaryHolds(page: Page, text: string): Promise<boolean> {
+  return withStoredFiles(page, (stored) =>
+    stored.evaluate(async (files, wanted) => {
+      const contents = await Promise.all(files.map(async (file) => (await file.getFile()).text()));
+      return contents.some((content) => content.includes(wanted));
+    }, text),
+  );
+}
+
+/** Overwrites the start of the database, as a failing disk might. */
 export function spoilStoredDiary(page: Page): Promise<void> {
-  return withAppClosed(page, () =>
-    page.evaluate(async () => {
-      // expo-sqlite puts a header of this size in front of each file's content.
-      const position = 4096;
-      const folder = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('expo-sqlite');
-      for await (const file of folder.values()) {
-        if (file.kind !== 'file' || (await file.getFile()).size <= position) continue;
-        let writer: FileSystemWritableFileStream | null = null;
-        // The closed app's worker takes a moment to let go.
-        while (!writer)
-          writer = await file.createWritable({ keepExistingData: true }).catch(() => null);
+  return withStoredFiles(page, (stored) =>
+    stored.evaluate(async (files, position) => {
+      for (const file of files) {
+        if ((await file.getFile()).size <= position) continue;
+        const writer = await file.createWritable({ keepExistingData: true });
         await writer.write({ type: 'write', position, data: 'spoiled'.repeat(20) });
         await writer.close();
       }
-    }),
+    }, HEADER_BYTES),
   );
 }

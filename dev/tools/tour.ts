@@ -13,6 +13,9 @@ type Look = (name: string) => Promise<void>;
 /** Taps through some controls, then looks. */
 type Stop = (name: string, ...testIds: string[]) => Promise<void>;
 
+/** Time for a screen to read from the diary and draw what it gets. */
+const SETTLING_MS = 150;
+
 /** Ten sessions in a day, the longest note, five-digit kcal and an estimate out of range. */
 function crowdedDiary(today: Day): SampleDiary {
   const usual = generateDiary({ today, days: 400, seed: 2, unbroken: true });
@@ -124,6 +127,7 @@ async function tourCrowdedDiary(stop: Stop): Promise<void> {
 export async function tour(page: Page, today: Day, look: Look): Promise<void> {
   const stop: Stop = async (name, ...testIds) => {
     await tap(page, ...testIds);
+    await page.waitForTimeout(SETTLING_MS);
     await look(name);
   };
   async function restore(sample: SampleDiary): Promise<void> {

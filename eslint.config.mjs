@@ -38,7 +38,7 @@ const zones = [
 const TESTS = ['**/__tests__/**', 'apps/mobile/test/**', 'e2e/**'];
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.expo', 'apps/mobile/android', 'apps/mobile/ios'] },
+  { ignores: ['**/dist', '**/.expo', 'screenshots', 'apps/mobile/android', 'apps/mobile/ios'] },
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['**/*.{ts,tsx}'], extends: [ts.configs.recommended] },

@@ -7,6 +7,7 @@ import type { Services } from './src/device/services';
 import { useFollowSystemLanguage } from './src/hooks/useFollowSystemLanguage';
 import { usePreferredPalette } from './src/hooks/usePreferredPalette';
 import { ServicesContext } from './src/hooks/useServices';
+import { useCurrentWords, WordsContext } from './src/i18n/words';
 import { Gate } from './src/navigation/Gate';
 import { createStore } from './src/store/createStore';
 import { PaletteContext } from './src/theme/usePalette';
@@ -17,16 +18,18 @@ function Surroundings({ children }: { children: ReactNode }): ReactElement {
   const palette = usePreferredPalette();
   useFollowSystemLanguage();
   return (
-    <PaletteContext value={palette}>
-      <SafeAreaProvider
-        initialMetrics={initialWindowMetrics}
-        style={{ backgroundColor: palette.ground }}
-      >
-        <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-        <OverlayHost>{children}</OverlayHost>
-        <Toasts />
-      </SafeAreaProvider>
-    </PaletteContext>
+    <WordsContext value={useCurrentWords()}>
+      <PaletteContext value={palette}>
+        <SafeAreaProvider
+          initialMetrics={initialWindowMetrics}
+          style={{ backgroundColor: palette.ground }}
+        >
+          <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+          <OverlayHost>{children}</OverlayHost>
+          <Toasts />
+        </SafeAreaProvider>
+      </PaletteContext>
+    </WordsContext>
   );
 }
 

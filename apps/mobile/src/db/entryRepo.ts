@@ -31,10 +31,13 @@ export const ENTRIES_OF_SESSION = `
        FROM ${table} WHERE session_id = session.id`,
   )})`;
 
-export async function replaceEntries(sql: Sql, { id, date, entries }: Session): Promise<void> {
+export async function dropEntries(sql: Sql, sessionId: string): Promise<void> {
   for (const { table } of [STRENGTH, CARDIO]) {
-    await sql.runAsync(`DELETE FROM ${table} WHERE session_id = ?`, [id]);
+    await sql.runAsync(`DELETE FROM ${table} WHERE session_id = ?`, [sessionId]);
   }
+}
+
+export async function addEntries(sql: Sql, { id, date, entries }: Session): Promise<void> {
   for (const [position, entry] of entries.entries()) {
     const { table, subject } = isGroup(entry.subject) ? STRENGTH : CARDIO;
     await sql.runAsync(

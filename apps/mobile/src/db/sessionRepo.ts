@@ -1,6 +1,6 @@
 import type { Day } from '../rules/days';
 import type { Entry, Session } from '../rules/training';
-import { ENTRIES_OF_SESSION, replaceEntries } from './entryRepo';
+import { ENTRIES_OF_SESSION } from './entryRepo';
 import { selectValue, type Sql } from './sql';
 
 /** The first and last dates that have a session. */
@@ -61,6 +61,7 @@ export async function findLatestSaveTimes(sql: Sql, count: number): Promise<numb
   return rows.map(({ savedAt }) => savedAt);
 }
 
+/** The session's own row, without its entries. */
 export async function putSession(sql: Sql, session: Session): Promise<void> {
   const { id, date, weightKg, profileWeightKg, note, totalKcal, createdAt, updatedAt } = session;
   await sql.runAsync(
@@ -72,7 +73,6 @@ export async function putSession(sql: Sql, session: Session): Promise<void> {
        total_kcal = excluded.total_kcal, updated_at = excluded.updated_at`,
     [id, date, weightKg, profileWeightKg, note, totalKcal, createdAt, updatedAt],
   );
-  await replaceEntries(sql, session);
 }
 
 /** Its entries and its estimate go with it. */

@@ -13,6 +13,17 @@ export async function selectValue<Value>(
   return Object.values(row ?? {})[0] ?? null;
 }
 
+/**
+ * Lets reads travel side by side, since each call to SQLite crosses a thread. Unlike `Promise.all`
+ * it waits for the rest when one fails, so that none spills into the next job's turn.
+ */
+export async function together<Reads extends Promise<unknown>[]>(
+  ...reads: Reads
+): Promise<{ [Index in keyof Reads]: Awaited<Reads[Index]> }> {
+  await Promise.allSettled(reads);
+  return Promise.all(reads);
+}
+
 export async function atomically<Result>(sql: Sql, work: () => Promise<Result>): Promise<Result> {
   try {
     await sql.execAsync('BEGIN IMMEDIATE');

@@ -8,6 +8,7 @@ import { useFollowClock } from '../hooks/useFollowClock';
 import { FailedStartScreen } from '../screens/FailedStartScreen';
 import { selectStatus } from '../store/selectors/diary';
 import { startUp } from '../store/thunks/lifecycle';
+import { preloadIcons } from '../ui/Icon';
 import { DiaryNavigation } from './DiaryNavigation';
 
 function OpenDiary(): ReactElement {
@@ -27,8 +28,9 @@ export function Gate(): ReactElement | null {
   const isOpening = status === 'opening';
 
   useEffect(() => {
-    if (isOpening) void dispatch(startUp());
-    else hideSplash();
+    if (!isOpening) return hideSplash();
+    void dispatch(startUp());
+    preloadIcons();
   }, [dispatch, isOpening]);
 
   if (isOpening) return null;

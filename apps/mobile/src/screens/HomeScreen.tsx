@@ -9,7 +9,7 @@ import { RecoveryCard } from '../features/recovery/RecoveryCard';
 import { useStored } from '../hooks/store';
 import { useWords } from '../i18n/words';
 import { selectToday } from '../store/selectors/diary';
-import type { LogStart } from '../store/thunks/log';
+import type { LogStart } from '../store/slices/log';
 import { Grid } from '../ui/Grid';
 import { LargeHeader } from '../ui/headers';
 import { Screen } from '../ui/Screen';

@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Subject } from '../rules/training';
-import type { LogStart } from '../store/thunks/log';
+import type { LogStart } from '../store/slices/log';
 
 export type TabRoutes = {
   home: undefined;

@@ -12,3 +12,8 @@ type IconProps = { name: IconName; size?: number; ink?: Ink };
 export function Icon({ name, size = 20, ink = 'text' }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[ink]} />;
 }
+
+/** An icon loads the font itself if it has to, but is then blank for a moment. */
+export function preloadIcons(): void {
+  Ionicons.loadFont().catch(() => undefined);
+}

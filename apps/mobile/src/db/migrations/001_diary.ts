@@ -85,6 +85,7 @@ CREATE TABLE badge_award (
   week_start TEXT CHECK (week_start IS date(week_start)),
   awarded_at INTEGER NOT NULL
 ) STRICT;
+CREATE INDEX badge_award_by_badge ON badge_award (badge_key, awarded_at);
 CREATE UNIQUE INDEX badge_award_once_a_week ON badge_award (week_start, badge_key);
 CREATE UNIQUE INDEX badge_award_once ON badge_award (badge_key) WHERE week_start IS NULL;
 

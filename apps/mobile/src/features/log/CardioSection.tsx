@@ -6,7 +6,6 @@ import { LIMITS } from '../../rules/limits';
 import { hasRoomForCardio } from '../../rules/logForm';
 import { addCardio } from '../../rules/prefill';
 import { CARDIO_TYPES, isCardio } from '../../rules/training';
-import { selectLastEfforts } from '../../store/selectors/home';
 import { selectEntries } from '../../store/selectors/log';
 import { Chip } from '../../ui/Chip';
 import { Line } from '../../ui/layout';
@@ -18,7 +17,6 @@ import { useFormChange } from './useFormChange';
 const CardioChips = memo(function CardioChips(): ReactElement {
   const { t, say } = useWords();
   const change = useFormChange();
-  const lastEfforts = useStored(selectLastEfforts);
   return (
     <Line wrap>
       {CARDIO_TYPES.map((type) => (
@@ -30,7 +28,7 @@ const CardioChips = memo(function CardioChips(): ReactElement {
           aria-label={t('log.add', { subject: say.subject(type) })}
           testID={`log-add-${type}`}
           onPress={() =>
-            change(({ entries }) => ({ entries: addCardio(entries, type, lastEfforts) }))
+            change(({ entries }, last) => ({ entries: addCardio(entries, type, last) }))
           }
         />
       ))}

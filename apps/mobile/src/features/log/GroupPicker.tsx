@@ -9,7 +9,6 @@ import { splitOf, SPLITS, toggleGroup, toggleSplit } from '../../rules/prefill';
 import { conflictingGroups, restingGroups } from '../../rules/recovery';
 import { GROUPS, groupsOf, type Group } from '../../rules/training';
 import { selectToday } from '../../store/selectors/diary';
-import { selectLastEfforts } from '../../store/selectors/home';
 import { selectEdited, selectEntries, selectForm } from '../../store/selectors/log';
 import { readDay } from '../../store/thunks/history';
 import { Caution } from '../../ui/Caution';
@@ -31,7 +30,6 @@ function useRestingGroups(date: Day): Group[] {
 export const GroupPicker = memo(function GroupPicker(): ReactElement {
   const { t, say } = useWords();
   const change = useFormChange();
-  const lastEfforts = useStored(selectLastEfforts);
   const picked = useStored((state) => groupsOf(selectEntries(state)), shallowEqual);
   const date = useStored((state) => selectForm(state).date);
   const isToday = useStored(selectToday) === date;
@@ -56,7 +54,7 @@ export const GroupPicker = memo(function GroupPicker(): ReactElement {
               checked={picked.includes(group)}
               testID={`log-group-${group}`}
               onPress={() =>
-                change(({ entries }) => ({ entries: toggleGroup(entries, group, lastEfforts) }))
+                change(({ entries }, last) => ({ entries: toggleGroup(entries, group, last) }))
               }
             />
           );
@@ -71,7 +69,7 @@ export const GroupPicker = memo(function GroupPicker(): ReactElement {
             checked={splitOf(picked) === split}
             testID={`log-split-${split}`}
             onPress={() =>
-              change(({ entries }) => ({ entries: toggleSplit(entries, split, lastEfforts) }))
+              change(({ entries }, last) => ({ entries: toggleSplit(entries, split, last) }))
             }
           />
         ))}

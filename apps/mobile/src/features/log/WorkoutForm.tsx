@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useStored } from '../../hooks/store';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -24,7 +24,7 @@ function UnsavedChangesGuard(): ReactElement {
 }
 
 /** Each part selects its own share of the form, so a keystroke redraws only that part. */
-export function WorkoutForm(): ReactElement {
+export const WorkoutForm = memo(function WorkoutForm(): ReactElement {
   const { t } = useWords();
   const edited = useStored(selectEdited);
   return (
@@ -41,4 +41,4 @@ export function WorkoutForm(): ReactElement {
       <UnsavedChangesGuard />
     </>
   );
-}
+});

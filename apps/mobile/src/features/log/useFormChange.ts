@@ -1,8 +1,7 @@
 import { useAttempt } from '../../hooks/useAttempt';
-import type { LogForm } from '../../rules/logForm';
-import { changeForm } from '../../store/thunks/log';
+import { changeForm, type FormChange } from '../../store/thunks/log';
 
-export function useFormChange(): (change: (form: LogForm) => Partial<LogForm>) => void {
+export function useFormChange(): (change: FormChange) => void {
   const attempt = useAttempt();
   return (change) => void attempt('draft', changeForm(change));
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Body, { type Slug } from 'react-native-body-highlighter';
 
@@ -39,31 +39,33 @@ const FULL_HEIGHT = 400;
 /** Each group's tone is a prop of its own, so the many paths redraw only when one changes. */
 type BodyFigureProps = Partial<Record<Group, Tone>> & { sex: Sex; height: number };
 
-/** Front and back. It is hidden from screen readers, since the library labels it in English. */
-export const BodyFigure = memo(function BodyFigure({
-  sex,
-  height,
-  ...tones
-}: BodyFigureProps): ReactElement {
+const Sides = memo(function Sides({ sex, height, ...tones }: BodyFigureProps): ReactElement[] {
   const palette = usePalette();
   const parts = Object.entries(GROUP_OF_PART).map(([slug, group]) => ({
     slug: slug as Slug,
     color: palette[(group && tones[group]) ?? 'silhouette'],
   }));
+  return (['front', 'back'] as const).map((side) => (
+    <Body
+      key={side}
+      side={side}
+      gender={sex}
+      data={parts}
+      scale={height / FULL_HEIGHT}
+      border="none"
+    />
+  ));
+});
+
+/** Front and back. It is hidden from screen readers, since the library labels it in English. */
+export function BodyFigure(props: BodyFigureProps): ReactElement {
+  // Its paths are slow to draw, so the words around it do not wait for them.
+  const drawn = useDeferredValue<BodyFigureProps | null>(props, null);
   return (
-    <View aria-hidden style={styles.pair}>
-      {(['front', 'back'] as const).map((side) => (
-        <Body
-          key={side}
-          side={side}
-          gender={sex}
-          data={parts}
-          scale={height / FULL_HEIGHT}
-          border="none"
-        />
-      ))}
+    <View aria-hidden style={[styles.pair, { height: props.height, width: props.height }]}>
+      {drawn && <Sides {...drawn} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ pair: { flexDirection: 'row', pointerEvents: 'none' } });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { dotted } from '../../i18n/phrases';
 import { useWords } from '../../i18n/words';
 import { subjectsOf, totalMinutes, type Session } from '../../rules/training';
-import type { LogStart } from '../../store/thunks/log';
+import type { LogStart } from '../../store/slices/log';
 import { Row } from '../../ui/Row';
 import { RowList } from '../../ui/RowList';
 import { Text } from '../../ui/Text';

@@ -17,14 +17,8 @@ export function query<Result>(work: Work<Result>): Thunk<Result> {
   return (_dispatch, _getState, { db, clock }) => db.read((sql) => work(visitNow(sql, clock)));
 }
 
-async function rereadPulse(visit: Visit): Promise<ReturnType<typeof pulseRead>> {
+export async function rereadPulse(visit: Visit): Promise<ReturnType<typeof pulseRead>> {
   return pulseRead({ today: visit.today, pulse: await readPulse(visit) });
-}
-
-export function refreshPulse(): Thunk {
-  return async (dispatch) => {
-    dispatch(await dispatch(query(rereadPulse)));
-  };
 }
 
 /**

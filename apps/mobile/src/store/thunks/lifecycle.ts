@@ -3,23 +3,25 @@ import { isRefusal } from '../../rules/refusal';
 import { selectToday } from '../selectors/diary';
 import { clockRead, openingFailed } from '../slices/diary';
 import type { Thunk } from '../state';
-import { refreshPulse } from './access';
+import { query, rereadPulse } from './access';
 import { removeAllCopies } from './copies';
 import { loadPreferences } from './preferences';
 
 /** Gives false if the diary would not open. */
 export function startUp(): Thunk<boolean> {
   return async (dispatch) => {
-    await dispatch(loadPreferences());
-    try {
-      await dispatch(refreshPulse());
-      // A copy that cannot be removed stays on the list for the next start.
-      dispatch(removeAllCopies()).catch(() => undefined);
-      return true;
-    } catch (error) {
-      dispatch(openingFailed(isRefusal(error, 'newerFile') ? 'tooNew' : 'unreadable'));
+    const [reading] = await Promise.allSettled([
+      dispatch(query(rereadPulse)),
+      dispatch(loadPreferences()),
+    ]);
+    if (reading.status === 'rejected') {
+      dispatch(openingFailed(isRefusal(reading.reason, 'newerFile') ? 'tooNew' : 'unreadable'));
       return false;
     }
+    dispatch(reading.value);
+    // A copy that cannot be removed stays on the list for the next start.
+    dispatch(removeAllCopies()).catch(() => undefined);
+    return true;
   };
 }
 
@@ -27,6 +29,6 @@ export function followClock(): Thunk {
   return async (dispatch, getState, { clock }) => {
     const now = clock.now();
     dispatch(clockRead(localTime(now)));
-    if (localDay(now) !== selectToday(getState())) await dispatch(refreshPulse());
+    if (localDay(now) !== selectToday(getState())) dispatch(await dispatch(query(rereadPulse)));
   };
 }

@@ -1,29 +1,27 @@
 import { dropDraft, findDraft, putDraft } from '../../db/draftRepo';
 import { findSession } from '../../db/sessionRepo';
 import type { BadgeKey } from '../../rules/badges';
-import type { Day } from '../../rules/days';
 import { formOfSession, newLogForm, type LogForm } from '../../rules/logForm';
-import type { Effort } from '../../rules/training';
+import type { LastEfforts } from '../../rules/training';
 import { selectProfile, selectToday } from '../selectors/diary';
+import { selectLastEfforts } from '../selectors/home';
 import { selectHasChanges, selectLog, selectReading } from '../selectors/log';
-import { logChanged, logOpened } from '../slices/log';
+import { logChanged, logOpened, type LogStart } from '../slices/log';
 import type { Thunk } from '../state';
 import type { Visit } from '../transactions/visit';
 import { removeWorkout, writeWorkout } from '../transactions/workouts';
 import { commit } from './access';
 import { followClock } from './lifecycle';
 
-/** A session to edit, or else what a new log should start with. */
-export type LogStart = { sessionId?: string; date?: Day; efforts?: Effort[] };
-
-export function openLog({ sessionId, date, efforts }: LogStart): Thunk {
+export function openLog(start: LogStart): Thunk {
+  const { sessionId, date, efforts } = start;
   return async (dispatch, getState, { db }) => {
     await dispatch(followClock());
     const today = selectToday(getState());
     const { unitSystem } = selectProfile(getState());
     if (sessionId) {
       const edited = await db.read((sql) => findSession(sql, sessionId));
-      dispatch(logOpened({ form: formOfSession(edited, unitSystem), edited }));
+      dispatch(logOpened({ start, form: formOfSession(edited, unitSystem), edited }));
       return;
     }
 
@@ -31,9 +29,9 @@ export function openLog({ sessionId, date, efforts }: LogStart): Thunk {
     const draft = await db.read(findDraft);
     const asksForOther = efforts !== undefined || (date !== undefined && date !== draft?.form.date);
     if (draft?.writtenOn === today && !asksForOther) {
-      dispatch(logOpened({ form: draft.form, untouched: form }));
+      dispatch(logOpened({ start, form: draft.form, untouched: form }));
     } else {
-      dispatch(logOpened({ form, waitingDraft: draft?.form ?? null }));
+      dispatch(logOpened({ start, form, waitingDraft: draft?.form ?? null }));
     }
   };
 }
@@ -51,13 +49,15 @@ export function discardDraft(): Thunk {
   };
 }
 
+export type FormChange = (form: LogForm, lastEfforts: LastEfforts) => Partial<LogForm>;
+
 /** Each change to a new log is kept as its draft at once, since an app is killed unannounced. */
-export function changeForm(change: (form: LogForm) => Partial<LogForm>): Thunk {
+export function changeForm(change: FormChange): Thunk {
   return async (dispatch, getState, { db }) => {
     const log = selectLog(getState());
     // A draft written behind a save would come back as a duplicate.
     if (log.status !== 'editing') return;
-    const form = { ...log.form, ...change(log.form) };
+    const form = { ...log.form, ...change(log.form, selectLastEfforts(getState())) };
     dispatch(logChanged({ form }));
     if (log.edited) return;
     const draft = { writtenOn: selectToday(getState()), form };

@@ -1,7 +1,7 @@
 import { grantAward } from '../../db/awardRepo';
 import { findLongestRun } from '../../db/runRepo';
 import { findSessions } from '../../db/sessionRepo';
-import type { Sql } from '../../db/sql';
+import { together, type Sql } from '../../db/sql';
 import { findWaterDays } from '../../db/waterRepo';
 import { deservedAwards, type BadgeFacts, type BadgeKey } from '../../rules/badges';
 import { mondayOf, sundayOf, type Day } from '../../rules/days';
@@ -11,11 +11,11 @@ type WeekRecords = Omit<BadgeFacts, 'runLength'> & { monday: Day };
 
 export async function readWeekAround(sql: Sql, day: Day): Promise<WeekRecords> {
   const [monday, sunday] = [mondayOf(day), sundayOf(day)];
-  return {
-    monday,
-    sessions: await findSessions(sql, monday, sunday),
-    waterDays: await findWaterDays(sql, monday, sunday),
-  };
+  const [sessions, waterDays] = await together(
+    findSessions(sql, monday, sunday),
+    findWaterDays(sql, monday, sunday),
+  );
+  return { monday, sessions, waterDays };
 }
 
 /** Gives the badges that are newly earned. */

@@ -10,6 +10,7 @@ import {
   findSessions,
   type DiarySpan,
 } from '../../db/sessionRepo';
+import { together } from '../../db/sql';
 import { findWaterEntries, findWaterGoal } from '../../db/waterRepo';
 import { SESSIONS_WORTH_A_BACKUP } from '../../rules/backupOffer';
 import { estimateBody, type BodyFigures } from '../../rules/bodyFat';
@@ -37,8 +38,8 @@ export type Pulse = {
 };
 
 export async function readWaterPart({ sql, today }: Visit): Promise<Pick<Pulse, 'water'>> {
-  const entries = await findWaterEntries(sql, today);
-  return { water: { entries, goalMl: await findWaterGoal(sql, today) } };
+  const [entries, goalMl] = await together(findWaterEntries(sql, today), findWaterGoal(sql, today));
+  return { water: { entries, goalMl } };
 }
 
 export async function readReminderPart({ sql }: Visit): Promise<Pick<Pulse, 'reminders'>> {
@@ -52,17 +53,38 @@ async function readRecentSessions({ sql, today }: Visit): Promise<Session[]> {
 
 export async function readPulse(visit: Visit): Promise<Pulse | null> {
   const { sql, today } = visit;
-  const profile = await findProfile(sql);
+  const [
+    profile,
+    recentSessions,
+    recentRuns,
+    lastEfforts,
+    span,
+    latestSaveTimes,
+    [latest],
+    { water },
+    reminders,
+  ] = await together(
+    findProfile(sql),
+    readRecentSessions(visit),
+    findRunsSince(sql, addDays(mondayOf(today), -7)),
+    findLastEfforts(sql, today),
+    findDiarySpan(sql),
+    findLatestSaveTimes(sql, SESSIONS_WORTH_A_BACKUP),
+    findLatestEstimates(sql, 1),
+    readWaterPart(visit),
+    findReminders(sql),
+  );
   if (!profile) return null;
+  const estimate = latest ?? estimateBody(profile, today);
   return {
     profile,
-    recentSessions: await readRecentSessions(visit),
-    recentRuns: await findRunsSince(sql, addDays(mondayOf(today), -7)),
-    lastEfforts: await findLastEfforts(sql, today),
-    span: await findDiarySpan(sql),
-    latestSaveTimes: await findLatestSaveTimes(sql, SESSIONS_WORTH_A_BACKUP),
-    estimate: (await findLatestEstimates(sql, 1))[0] ?? estimateBody(profile, today),
-    ...(await readWaterPart(visit)),
-    ...(await readReminderPart(visit)),
+    recentSessions,
+    recentRuns,
+    lastEfforts,
+    span,
+    latestSaveTimes,
+    estimate,
+    water,
+    reminders,
   };
 }

@@ -2,7 +2,7 @@ import { findTouchingRuns, replaceRuns } from '../../db/runRepo';
 import { findAllTrainingDays } from '../../db/sessionRepo';
 import type { Sql } from '../../db/sql';
 import { mondayOf, type Day } from '../../rules/days';
-import { neighboursOf, rejoinRuns, type RunUnit } from '../../rules/runs';
+import { neighboursOf, rejoinRuns, runEndingOn, type RunUnit } from '../../rules/runs';
 import { runsOfDiary, weekCounts } from '../../rules/streaks';
 import type { Session } from '../../rules/training';
 
@@ -10,7 +10,8 @@ import type { Session } from '../../rules/training';
 
 async function markInRuns(sql: Sql, unit: RunUnit, day: Day, counts: boolean): Promise<void> {
   const touching = await findTouchingRuns(sql, unit, ...neighboursOf(unit, day));
-  await replaceRuns(sql, touching, rejoinRuns(unit, day, counts, touching));
+  const counted = runEndingOn(unit, day, touching) !== undefined;
+  if (counts !== counted) await replaceRuns(sql, touching, rejoinRuns(unit, day, counts, touching));
 }
 
 /** Follows a change to one day's sessions. `week` holds the sessions of that day's week. */

@@ -1,4 +1,5 @@
 import { dropDraft } from '../../db/draftRepo';
+import { addEntries, dropEntries } from '../../db/entryRepo';
 import { dropSessionEstimate, putEstimate } from '../../db/estimateRepo';
 import { recordId } from '../../db/recordId';
 import { dropSession, findSessions, putSession } from '../../db/sessionRepo';
@@ -15,6 +16,11 @@ import { grantAwards, readWeekAround } from './awards';
 import { readProfile, writeProfile } from './profile';
 import { updateRuns } from './runs';
 import type { Visit } from './visit';
+
+/** A session's estimate changes only when this does. */
+function weighingOf(session: Session | null): string | null {
+  return session?.weightKg ? `${session.weightKg} kg on ${session.date}` : null;
+}
 
 async function writeEstimate(visit: Visit, session: Session, profile: Profile): Promise<void> {
   const { id: sessionId, date, weightKg } = session;
@@ -51,7 +57,9 @@ export async function writeWorkout(
   const origin = edited ?? { id: recordId(), createdAt: now, profileWeightKg: profile.weightKg };
   const session = sessionOf(origin, workout, now);
   await putSession(sql, session);
-  if (isNewOnDate || weightKg !== edited.weightKg) await writeEstimate(visit, session, profile);
+  if (edited) await dropEntries(sql, edited.id);
+  await addEntries(sql, session);
+  if (weighingOf(session) !== weighingOf(edited)) await writeEstimate(visit, session, profile);
   if (workout.updatesProfile && weightKg) await writeProfile(visit, { ...profile, weightKg });
   if (!edited) await dropDraft(sql);
 

@@ -1,3 +1,4 @@
+import { removeDatabaseFile } from '@restbeat/mobile/src/device/databaseFiles';
 import type { Sharing } from '@restbeat/mobile/src/device/sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 
@@ -15,6 +16,8 @@ const handOver = (content: Omit<Handover, 'title'>): Promise<void> =>
 async function download(name: string): Promise<void> {
   const database = await openDatabaseAsync(name, { useNewConnection: true });
   const bytes = await database.serializeAsync().finally(() => database.closeAsync());
+  // In a browser, SQLite has room for only a few files.
+  await removeDatabaseFile({ name });
   const href = URL.createObjectURL(new Blob([new Uint8Array(bytes)]));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);

@@ -10,11 +10,13 @@ export function databasePath(name: string): string {
   return `${String(defaultDatabaseDirectory)}/${name}`;
 }
 
-/** A file that is not there counts as removed. */
+/** Takes with it the journal that a kill may have left. A file that is not there counts as removed. */
 export async function removeDatabaseFile({ name, directory }: DatabaseFile): Promise<void> {
-  try {
-    await deleteDatabaseAsync(name, directory);
-  } catch (error) {
-    if (!/not found/.test(String(error))) throw error;
+  for (const file of [name, `${name}-journal`]) {
+    try {
+      await deleteDatabaseAsync(file, directory);
+    } catch (error) {
+      if (!/not found/.test(String(error))) throw error;
+    }
   }
 }

@@ -22,9 +22,16 @@ export function removeCopy(copy: Copy): Thunk {
   };
 }
 
-/** Shared copies wait for the next start, since the receiving app may read them at its leisure. */
 export function removeAllCopies(): Thunk {
   return async (dispatch) => {
     for (const copy of await readCopiesBesides()) await dispatch(removeCopy(copy));
   };
+}
+
+/**
+ * A shared copy stays until the next start or backup, since the receiving app may read it at its
+ * leisure. One that cannot be removed then remains on the list.
+ */
+export function sweepCopies(): Thunk {
+  return (dispatch) => dispatch(removeAllCopies()).catch(() => undefined);
 }

@@ -4,7 +4,7 @@ import { selectToday } from '../selectors/diary';
 import { clockRead, openingFailed } from '../slices/diary';
 import type { Thunk } from '../state';
 import { query, rereadPulse } from './access';
-import { removeAllCopies } from './copies';
+import { sweepCopies } from './copies';
 import { loadPreferences } from './preferences';
 
 /** Gives false if the diary would not open. */
@@ -19,8 +19,7 @@ export function startUp(): Thunk<boolean> {
       return false;
     }
     dispatch(reading.value);
-    // A copy that cannot be removed stays on the list for the next start.
-    dispatch(removeAllCopies()).catch(() => undefined);
+    void dispatch(sweepCopies());
     return true;
   };
 }

@@ -11,6 +11,30 @@ test('a repeat is saved in two taps, and a new two-group workout in four', async
   ]);
 });
 
+test('the figure and its sheet show each group’s state, and start a log', async ({ app, page }) => {
+  await app.start({
+    workouts: [
+      workout(daysAgo(3), 'legs vigorous 50'),
+      workout(daysAgo(1), 'chest'),
+      workout(TODAY, 'core'),
+    ],
+  });
+  const figure = page.getByRole('img', { name: /Trained: core; Resting: chest/ });
+  for (const [part, color] of Object.entries({
+    quadriceps: '#45C586',
+    chest: '#8C9EFF',
+    abs: '#FF913D',
+  })) {
+    await expect(figure.locator(`#${part}`).first()).toHaveAttribute('fill', color);
+  }
+  await app.tap('home-recovery');
+  await expect(app.id('recovery-legs')).toContainText(
+    'Last trained 3 days ago, vigorous 1 day this week',
+  );
+  await app.tap('recovery-legs');
+  await expect(app.id('log-total')).toHaveText('405 kcal');
+});
+
 test('advice, streak and water follow midnight with the app open', async ({ app, page }) => {
   await app.start(
     { workouts: [workout(daysAgo(1), 'legs')], water: [{ date: TODAY, amountMl: 500 }] },

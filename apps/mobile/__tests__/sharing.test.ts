@@ -9,7 +9,7 @@ import { daysAgo } from '../test/time';
 import { workout } from '../test/workouts';
 
 const WEEK_TEXT = `Restbeat weekly pulse
-4 Jan 2027 – 10 Jan 2027
+4 Jan – 10 Jan 2027
 
 1 session · 460 kcal · 2 rest days
 Muscle groups: Legs ×1

@@ -7,6 +7,7 @@ import {
   calendarMoment,
   daysBetween,
   isSameMonth,
+  sundayOf,
   yearOf,
   type Day,
   type Time,
@@ -28,8 +29,7 @@ type DayPattern =
   | 'month'
   | 'monthName'
   | 'year'
-  | 'rangeStart'
-  | 'rangeEnd';
+  | `week${'Start' | 'End'}${'' | 'WithYear'}`;
 
 export type Dates = {
   format: (day: Day, pattern: DayPattern) => string;
@@ -37,8 +37,9 @@ export type Dates = {
   near: (day: Day, today: Day, pattern?: 'date' | 'shortDate' | 'weekdayAndDate') => string;
   /** For the middle of a sentence: "yesterday", "Sunday", or from a week away the date. */
   relative: (day: Day, today: Day) => string;
-  /** Gives the years unless both are that of `today`. */
-  range: (first: Day, last: Day, today?: Day) => string;
+  range: (first: Day, last: Day) => string;
+  /** Adds the year unless it is that of `today`. */
+  week: (monday: Day, today?: Day) => string;
   weekday: (isoWeekday: number) => string;
   weekdayShort: (isoWeekday: number) => string;
   weekdayInitial: (isoWeekday: number) => string;
@@ -59,6 +60,9 @@ export function datesIn(language: Language, t: TFunction): Dates {
     return format(day, pattern === 'weekdayAndDate' ? 'weekdayAndFullDate' : 'fullDate');
   };
 
+  const between = (first: Day, firstAs: DayPattern, last: Day, lastAs: DayPattern): string =>
+    t('formats.range', { from: format(first, firstAs), to: format(last, lastAs) });
+
   return {
     format,
     near,
@@ -68,15 +72,16 @@ export function datesIn(language: Language, t: TFunction): Dates {
       if (name) return t(`common.${name}`).toLowerCase();
       return Math.abs(offset) < 7 ? format(day, 'weekday') : near(day, today, 'shortDate');
     },
-    range(first, last, today) {
-      const between = (from: DayPattern, to: DayPattern): string =>
-        t('formats.range', { from: format(first, from), to: format(last, to) });
-      if (!today || [first, last].some((day) => yearOf(day) !== yearOf(today))) {
-        return first === last ? format(first, 'fullDate') : between('fullDate', 'fullDate');
+    range: (first, last) =>
+      first === last ? format(first, 'fullDate') : between(first, 'fullDate', last, 'fullDate'),
+    week(monday, today) {
+      const sunday = sundayOf(monday);
+      if (!today || ![monday, sunday].map(yearOf).includes(yearOf(today))) {
+        return between(monday, 'weekStartWithYear', sunday, 'weekEndWithYear');
       }
-      return isSameMonth(first, last)
-        ? between('rangeStart', 'rangeEnd')
-        : between('shortDate', 'shortDate');
+      return isSameMonth(monday, sunday)
+        ? between(monday, 'weekStart', sunday, 'weekEnd')
+        : between(monday, 'shortDate', sunday, 'shortDate');
     },
     weekday: (iso) => onWeekday(iso).format(t('formats.weekday')),
     weekdayShort: (iso) => onWeekday(iso).format('ddd'),

@@ -41,14 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={[styles.tab, isCurrent && styles.current]}
             >
               <Icon name={isCurrent ? ICONS[name] : `${ICONS[name]}-outline`} size={22} ink={ink} />
-              <Text
-                variant="caption"
-                ink={ink}
-                tight
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.label}
-              >
+              <Text variant="caption" ink={ink} tight fitted style={styles.label}>
                 {t(`tabs.${name}`)}
               </Text>
             </Touchable>

@@ -9,7 +9,7 @@ import { WeekFigures } from '../features/week/WeekFigures';
 import { useStored } from '../hooks/store';
 import { useDiaryQuery } from '../hooks/useDiaryQuery';
 import { useWords } from '../i18n/words';
-import { addDays, mondayOf, sundayOf } from '../rules/days';
+import { addDays, mondayOf } from '../rules/days';
 import { selectToday } from '../store/selectors/diary';
 import { readWeek } from '../store/thunks/history';
 import { LargeHeader } from '../ui/headers';
@@ -42,7 +42,7 @@ export function WeekScreen({ navigation, route }: TabProps<'week'>): ReactElemen
       />
       <Pager
         testID="week"
-        title={dates.range(monday, sundayOf(monday), today)}
+        title={dates.week(monday, today)}
         previous={{
           label: t('week.previous'),
           onPress: () => navigation.setParams({ weeksAgo: weeksAgo + 1 }),

@@ -46,6 +46,9 @@ export function WelcomeScreen({ navigation }: StackProps<'welcome'>): ReactEleme
       <RowList>
         <LanguageRow />
       </RowList>
+      <Text variant="caption" ink="muted" centered>
+        {t('common.disclaimer')}
+      </Text>
       <RowList>
         <Row
           icon="body"
@@ -61,9 +64,6 @@ export function WelcomeScreen({ navigation }: StackProps<'welcome'>): ReactEleme
           subtitle={t('welcome.privateDetail')}
         />
       </RowList>
-      <Text variant="caption" ink="muted" centered>
-        {t('common.disclaimer')}
-      </Text>
       {restore.dialog}
     </Screen>
   );

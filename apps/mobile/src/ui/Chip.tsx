@@ -38,6 +38,7 @@ export function Chip({
         ink={checked === false && variant !== 'cell' ? 'muted' : 'text'}
         tight={variant === 'seventh'}
         centered
+        fitted
         style={styles.label}
       >
         {label}

@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Line } from './layout';
 import { Text } from './Text';
+import { useIsNarrow } from './useRoom';
 
 export type FigureTileProps = {
   label: string;
@@ -27,6 +28,8 @@ export function FigureTile({
   onPress,
   testID,
 }: FigureTileProps): ReactElement {
+  // Five digits and a unit do not fit half of a small phone.
+  const isTooLong = useIsNarrow() && /\d\d,\d{3}/.test(value);
   return (
     <Card variant="snug" accessible onPress={onPress} style={styles.tile}>
       <Line>
@@ -35,7 +38,7 @@ export function FigureTile({
         </Text>
         {icon && <Icon name={icon} size={18} ink="accent" />}
       </Line>
-      <Text variant="heading" testID={testID}>
+      <Text variant={isTooLong ? 'strong' : 'heading'} testID={testID}>
         {value}
       </Text>
       {detail !== undefined && (

@@ -12,6 +12,8 @@ type TextProps = NativeTextProps & {
   headingLevel?: 1 | 2;
   /** For a cell too narrow to follow the phone's text size all the way. */
   tight?: boolean;
+  /** Shrinks to stay on one line, where wrapping would split a word. */
+  fitted?: boolean;
 };
 
 export function Text({
@@ -20,6 +22,7 @@ export function Text({
   centered,
   headingLevel,
   tight,
+  fitted,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -30,6 +33,8 @@ export function Text({
       aria-level={headingLevel}
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
+      numberOfLines={fitted ? 1 : undefined}
+      adjustsFontSizeToFit={fitted}
       {...props}
       style={[styles[variant], centered && styles.centered, { color: palette[ink] }, style]}
     />

@@ -39,31 +39,39 @@ const FULL_HEIGHT = 400;
 /** Each group's tone is a prop of its own, so the many paths redraw only when one changes. */
 type BodyFigureProps = Partial<Record<Group, Tone>> & { sex: Sex; height: number };
 
-const Sides = memo(function Sides({ sex, height, ...tones }: BodyFigureProps): ReactElement[] {
+/** Front and back. It is hidden from screen readers, since the library labels it in English. */
+export const BodyFigure = memo(function BodyFigure({
+  sex,
+  height,
+  ...tones
+}: BodyFigureProps): ReactElement {
   const palette = usePalette();
   const parts = Object.entries(GROUP_OF_PART).map(([slug, group]) => ({
     slug: slug as Slug,
     color: palette[(group && tones[group]) ?? 'silhouette'],
   }));
-  return (['front', 'back'] as const).map((side) => (
-    <Body
-      key={side}
-      side={side}
-      gender={sex}
-      data={parts}
-      scale={height / FULL_HEIGHT}
-      border="none"
-    />
-  ));
+  return (
+    <View aria-hidden style={styles.pair}>
+      {(['front', 'back'] as const).map((side) => (
+        <Body
+          key={side}
+          side={side}
+          gender={sex}
+          data={parts}
+          scale={height / FULL_HEIGHT}
+          border="none"
+        />
+      ))}
+    </View>
+  );
 });
 
-/** Front and back. It is hidden from screen readers, since the library labels it in English. */
-export function BodyFigure(props: BodyFigureProps): ReactElement {
-  // Its paths are slow to draw, so the words around it do not wait for them.
+/** The paths are slow to draw. With this one, the words around them do not wait. */
+export function DeferredBodyFigure(props: BodyFigureProps): ReactElement {
   const drawn = useDeferredValue<BodyFigureProps | null>(props, null);
   return (
-    <View aria-hidden style={[styles.pair, { height: props.height, width: props.height }]}>
-      {drawn && <Sides {...drawn} />}
+    <View style={{ height: props.height, width: props.height }}>
+      {drawn && <BodyFigure {...drawn} />}
     </View>
   );
 }

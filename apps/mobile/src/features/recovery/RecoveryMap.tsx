@@ -8,7 +8,7 @@ import { selectProfile } from '../../store/selectors/diary';
 import { space } from '../../theme/scale';
 import { Column } from '../../ui/layout';
 import { useIsCramped, useIsNarrow } from '../../ui/useRoom';
-import { BodyFigure } from './BodyFigure';
+import { DeferredBodyFigure } from './BodyFigure';
 import { GroupLine } from './GroupLine';
 
 type RecoveryMapProps = { statuses: GroupStatus[] };
@@ -33,7 +33,7 @@ export function RecoveryMap({ statuses }: RecoveryMapProps): ReactElement {
         aria-label={t('recovery.figure', { states: states.join('; ') })}
         style={styles.figure}
       >
-        <BodyFigure sex={sex} height={height} {...tones} />
+        <DeferredBodyFigure sex={sex} height={height} {...tones} />
       </View>
       <Column gap="sm" fill={!isCramped}>
         {statuses.map((status) => (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useStored } from '../../hooks/store';
 import { useWords } from '../../i18n/words';
-import { sundayOf, weekdayOf } from '../../rules/days';
+import { weekdayOf } from '../../rules/days';
 import { selectProfile } from '../../store/selectors/diary';
 import { themedStyles } from '../../theme/usePalette';
 import { Logo } from '../../ui/Logo';
@@ -72,7 +72,7 @@ export function WeekCard({ week, ref }: WeekProps & { ref: Ref<View> }): ReactEl
       <View>
         <View style={styles.spread}>
           <CardText variant="caption" ink="muted">
-            {dates.range(week.monday, sundayOf(week.monday))}
+            {dates.week(week.monday)}
           </CardText>
           <View style={styles.brand}>
             <Logo size={units(20)} />

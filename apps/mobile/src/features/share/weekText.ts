@@ -1,6 +1,5 @@
 import { dotted } from '../../i18n/phrases';
 import type { Words } from '../../i18n/words';
-import { sundayOf } from '../../rules/days';
 import type { WeekPulse } from '../../rules/week';
 import { balanceText, tallyName } from '../week/weekWords';
 
@@ -11,7 +10,7 @@ export function weekText(words: Words, week: WeekPulse): string {
     .map((line) => `${tallyName(words, line)} ×${line.count}`);
   return [
     t('share.heading'),
-    dates.range(week.monday, sundayOf(week.monday)),
+    dates.week(week.monday),
     '',
     dotted(
       t('amount.sessions', { count: week.sessionCount }),

@@ -24,9 +24,13 @@ function GridLine({ name, count, children }: GridLineProps): ReactElement {
     <>
       {isCramped && name !== undefined && <Text>{name}</Text>}
       <Line gap="xs">
-        {!isCramped && <Text style={styles.name}>{name}</Text>}
+        {!isCramped && (
+          <Text fitted style={styles.name}>
+            {name}
+          </Text>
+        )}
         <Column fill>{children}</Column>
-        <Text variant="control" tight numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
+        <Text variant="control" tight fitted style={styles.count}>
           {count}
         </Text>
       </Line>

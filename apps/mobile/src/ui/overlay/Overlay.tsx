@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '../../theme/scale';
 import { themedStyles } from '../../theme/usePalette';
 import { Entrance } from '../Entrance';
+import { hideToast } from '../toast/Toasts';
 import { useAnnouncement } from '../useAnnouncement';
 import { Portal } from './OverlayHost';
 
@@ -32,6 +33,8 @@ export function Overlay({ variant, label, onDismiss, children }: OverlayProps): 
   useAnnouncement(label);
   // This runs before the portal has drawn anything, so a field in the overlay keeps its focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
+  // A banner left standing would cover it.
+  useLayoutEffect(() => hideToast(), []);
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     // The newest listener hears first, so Android's back button closes this before any screen.

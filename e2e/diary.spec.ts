@@ -128,3 +128,18 @@ test('a swipe deletes a water entry, and Undo brings it back with its time', asy
   await app.button('Undo').click();
   await expect(app.id('water-entry')).toContainText(['400 ml7:20 AM', '300 ml7:00 AM']);
 });
+
+test('the water goal is typed over, and the chosen look survives a reload', async ({
+  app,
+  page,
+}) => {
+  await app.start();
+  await app.tap('tab-settings', 'theme-light', 'accent-rose', 'settings-water-goal');
+  await expect(app.id('sheet-field')).toHaveJSProperty('selectionStart', 0);
+  await expect(app.id('sheet-field')).toHaveJSProperty('selectionEnd', 4);
+  await page.keyboard.type('2500\n');
+  await expect(app.id('settings-water-goal')).toContainText('2,500 ml');
+  await page.reload();
+  await expect(app.id('home-water')).toHaveText('0 / 2,500 ml');
+  await expect(app.id('home-log')).toHaveCSS('background-color', 'rgb(179, 36, 86)');
+});

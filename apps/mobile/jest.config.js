@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED = [
   'react-native',
   '@react-native',
@@ -29,6 +31,7 @@ function onPlatform(platform, testMatch) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 120_000,
   projects: [
     onPlatform('ios', ['**/__tests__/**/*.test.ts']),

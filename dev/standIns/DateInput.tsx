@@ -8,7 +8,6 @@ export function DateInput({
   minimumDate,
   maximumDate,
   label,
-  themeVariant,
   onPick,
 }: InlinePickerProps): ReactElement {
   function follow(text: string): void {
@@ -18,7 +17,6 @@ export function DateInput({
   return (
     <input
       className="date-input"
-      style={{ colorScheme: themeVariant }}
       type={mode}
       aria-label={label}
       data-testid="picker-input"

@@ -22,5 +22,9 @@ export const browserServices: Services = {
   datePicker: { kind: 'inline', Picker: DateInput },
   pickBackup: pickBackupInBrowser,
   openSystemSettings: () => Promise.resolve(handover.set(SYSTEM_SETTINGS)),
+  matchAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
   version: config.expo.version,
 };

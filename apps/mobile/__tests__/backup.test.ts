@@ -48,8 +48,8 @@ test('erase leaves no row, flag, reminder, delivered notification or copy', asyn
   await launch();
   await tap('home-log', 'log-group-core');
   await relaunch();
-  await tap('tab-week', 'week-share', 'share-card', 'close');
   await tap('tab-settings', 'reminder-water-switch', 'theme-light', 'settings-backup');
+  await tap('tab-week', 'week-share', 'share-card', 'close', 'tab-settings');
   system.tray.add('delivered');
   expect(filesOnPhone()).toHaveLength(3);
 
@@ -110,6 +110,16 @@ describe('when the database will not open', () => {
     nextPick.bytes = await backupOf({ workouts: [workout(TODAY, 'legs')] });
     await tap(button('Restore a backup'), 'confirm');
     expect(textOf('home-streak')).toBe('1 day');
+  });
+
+  test('a restore that runs out of room leaves it in place', async () => {
+    nextPick.bytes = await backupOf({ workouts: [workout(TODAY, 'legs')] });
+    sqliteHooks.beforeStatement = (source) => {
+      if (source.includes('INSERT INTO session')) throw new Error('database or disk is full');
+    };
+    await tap(button('Restore a backup'), 'confirm');
+    expect(textOf('toast')).toContain('storage is full');
+    expect([diaryBytes().equals(JUNK), filesOnPhone()]).toEqual([true, ['restbeat.db']]);
   });
 
   test('the user can confirm a fresh start', async () => {

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 import { Linking, Platform } from 'react-native';
 
 import { givenDiary, stored } from '../test/diaryFile';
@@ -102,14 +103,15 @@ test('five launches, or ten quick flips of a switch, leave no duplicates', async
   expect(system.requests.size).toBe(0);
 });
 
-test('the foreground reissues after a change of time zone, and only then', async () => {
+test('the foreground reissues and restarts after a change of time zone, and only then', async () => {
   await tap(STRENGTH);
   system.issued = [];
   await returnToApp();
-  expect(system.issued).toEqual([]);
+  expect([system.issued, reloadAppAsync.mock.calls]).toEqual([[], []]);
   setTimeZone('Europe/Berlin');
   await returnToApp();
   expect(system.issued).toHaveLength(3);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });
 
 test('under System, a change of the phone’s language rewrites the text', async () => {

@@ -6,10 +6,6 @@ import { closeAllConnections } from './doubles/expoSqlite';
 
 // Drives the app as the phone's own entry point registers it.
 
-const registration = jest.spyOn(AppRegistry, 'registerComponent');
-jest.requireActual('../index');
-const Root = registration.mock.calls[0][1]();
-
 function listenersOf(emitter) {
   const listeners = new Set();
   jest.spyOn(emitter, 'addEventListener').mockImplementation((_event, listener) => {
@@ -21,6 +17,10 @@ function listenersOf(emitter) {
 
 const appStateListeners = listenersOf(AppState);
 const backListeners = listenersOf(BackHandler);
+
+const registration = jest.spyOn(AppRegistry, 'registerComponent');
+jest.requireActual('../index');
+const Root = registration.mock.calls[0][1]();
 
 /** Does something, then lets all the work that it starts finish. */
 export async function settle(action) {

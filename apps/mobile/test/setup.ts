@@ -8,6 +8,7 @@ import './doubles/expoSqlite';
 import './doubles/viewShot';
 import { setNow, TODAY } from './time';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => jest.requireActual('./doubles/expoSqlite'));
 jest.mock('expo-notifications', () => jest.requireActual('./doubles/expoNotifications'));
 jest.mock('expo-localization', () => jest.requireActual('./doubles/expoLocalization'));

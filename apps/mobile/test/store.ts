@@ -15,7 +15,7 @@ export async function startStore() {
   return store;
 }
 
-export async function fillLog({ dispatch }, { sessionId, date, efforts, weightKg, ...fields }) {
+async function fillLog({ dispatch }, { sessionId, date, efforts, weightKg, ...fields }) {
   await dispatch(openLog({ sessionId }));
   const weight = { text: String(weightKg ?? '') };
   await dispatch(changeForm(() => ({ ...newLogForm(date, 'metric', efforts), weight, ...fields })));

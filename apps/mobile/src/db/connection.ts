@@ -5,8 +5,6 @@ import { readFormat, upgradeFormat } from './format';
 import { createQueue } from './queue';
 import { atomically, type Sql } from './sql';
 
-const DIARY_FILE = 'restbeat.db';
-
 type Access = <Result>(work: (sql: Sql) => Promise<Result>) => Promise<Result>;
 
 export type Connection = {
@@ -17,8 +15,8 @@ export type Connection = {
   destroy: () => Promise<void>;
 };
 
-async function openDiaryFile(): Promise<SQLiteDatabase> {
-  const database = await openDatabaseAsync(DIARY_FILE, { useNewConnection: true });
+async function openDiaryFile(name: string): Promise<SQLiteDatabase> {
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
   try {
     // Foreign keys come on afterwards: a migration that rebuilds a table must not cascade.
     await upgradeFormat(database, await readFormat(database));
@@ -34,10 +32,11 @@ async function openDiaryFile(): Promise<SQLiteDatabase> {
  * The diary's one connection, opened on first use. Reads wait in the same queue as writes, since a
  * query issued during a transaction would become part of it.
  */
-export function createConnection(): Connection {
+export function createConnection(name = 'restbeat.db'): Connection {
   const enqueue = createQueue();
   let database: SQLiteDatabase | undefined;
-  const read: Access = (work) => enqueue(async () => work((database ??= await openDiaryFile())));
+  const read: Access = (work) =>
+    enqueue(async () => work((database ??= await openDiaryFile(name))));
 
   return {
     read,
@@ -46,7 +45,7 @@ export function createConnection(): Connection {
       enqueue(async () => {
         await database?.closeAsync();
         database = undefined;
-        await removeDatabaseFile({ name: DIARY_FILE });
+        await removeDatabaseFile({ name });
       }),
   };
 }

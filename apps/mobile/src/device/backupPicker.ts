@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import type { DatabaseFile } from './databaseFiles';
 
@@ -16,8 +17,12 @@ export type PickedBackup = {
 export type BackupPicker = () => Promise<PickedBackup | null>;
 
 export const pickBackupFromFiles: BackupPicker = async () => {
-  // Any type, since a backup may have been renamed on its way here.
-  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({
+    // A backup may have been renamed on its way here.
+    type: '*/*',
+    // On iOS the system has made a copy already, which a second one would leave behind.
+    copyToCacheDirectory: Platform.OS === 'android',
+  });
   const picked = assets?.[0];
   if (!picked) return null;
   const lastSlash = picked.uri.lastIndexOf('/');

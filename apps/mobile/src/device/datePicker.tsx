@@ -13,7 +13,6 @@ export type InlinePickerProps = PickRequest & {
   onPick: (value: Date) => void;
   label: string;
   locale: string;
-  themeVariant: 'dark' | 'light';
 };
 
 /** Android's picker is a dialog of its own. That of iOS is a view, which the app puts in a sheet. */

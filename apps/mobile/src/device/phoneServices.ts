@@ -1,5 +1,5 @@
 import { nativeApplicationVersion } from 'expo-application';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 
 import { pickBackupFromFiles } from './backupPicker';
 import { phoneClock } from './clock';
@@ -18,5 +18,7 @@ export const phoneServices: Services = {
   datePicker: phoneDatePicker,
   pickBackup: pickBackupFromFiles,
   openSystemSettings: () => Linking.openSettings(),
+  matchAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   version: nativeApplicationVersion ?? '',
 };

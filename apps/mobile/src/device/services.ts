@@ -1,3 +1,4 @@
+import type { Appearance } from '../rules/preferences';
 import type { BackupPicker } from './backupPicker';
 import type { Clock } from './clock';
 import type { DatePicker } from './datePicker';
@@ -16,5 +17,7 @@ export type Services = {
   datePicker: DatePicker;
   pickBackup: BackupPicker;
   openSystemSettings: () => Promise<void>;
+  /** Has the system's own dialogs follow the app's theme. */
+  matchAppearance: (appearance: Appearance) => void;
   version: string;
 };

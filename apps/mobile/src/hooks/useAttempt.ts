@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { i18n } from '../i18n/i18n';
 import type { Strings } from '../i18n/strings/strings';
+import { LIMITS } from '../rules/limits';
 import { causeOf } from '../store/causeOf';
 import type { Thunk } from '../store/state';
 import { showToast } from '../ui/toast/Toasts';
@@ -16,7 +17,7 @@ export function reportFailure(task: Task, error: unknown): undefined {
   showToast({
     kind: 'failure',
     title: i18n.t(`failed.${task}`),
-    detail: i18n.t(`cause.${causeOf(error)}`),
+    detail: i18n.t(`cause.${causeOf(error)}`, LIMITS),
   });
 }
 

@@ -4,7 +4,7 @@ import type { Session } from './training';
 import { meetsGoal, type WaterDay } from './water';
 
 export const WEEKLY_BADGES = ['sessions_3', 'sessions_5', 'water_5', 'balanced'] as const;
-export const MILESTONES = ['first_session', 'streak_7', 'streak_30'] as const;
+const MILESTONES = ['first_session', 'streak_7', 'streak_30'] as const;
 export const BADGES = [...WEEKLY_BADGES, ...MILESTONES] as const;
 export type BadgeKey = (typeof BADGES)[number];
 

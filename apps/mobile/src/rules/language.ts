@@ -1,4 +1,4 @@
-export const LANGUAGES = ['zh-Hans', 'en', 'ko'] as const;
+const LANGUAGES = ['zh-Hans', 'en', 'ko'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;

@@ -1,7 +1,7 @@
 import type { LanguageChoice } from './language';
 
 export const APPEARANCES = ['dark', 'light', 'system'] as const;
-type Appearance = (typeof APPEARANCES)[number];
+export type Appearance = (typeof APPEARANCES)[number];
 
 export const ACCENTS = ['ember', 'gold', 'rose', 'orchid', 'lime'] as const;
 export type Accent = (typeof ACCENTS)[number];

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { ReminderRow } from '../features/reminders/ReminderRow';
+import { RemindersSection } from '../features/reminders/RemindersSection';
 import { AppearanceSection } from '../features/settings/AppearanceSection';
 import { DataSection } from '../features/settings/DataSection';
 import { PersonalSection } from '../features/settings/PersonalSection';
 import { useServices } from '../hooks/useServices';
 import { useWords } from '../i18n/words';
-import { REMINDER_KINDS } from '../rules/reminders';
 import { LargeHeader } from '../ui/headers';
 import { Row } from '../ui/Row';
 import { RowList } from '../ui/RowList';
@@ -22,13 +21,7 @@ export function SettingsScreen({ navigation }: TabProps<'settings'>): ReactEleme
     <Screen aboveTabs>
       <LargeHeader title={t('settings.title')} />
       <PersonalSection onEditProfile={() => navigation.navigate('profile')} />
-      <Section title={t('reminders.title')}>
-        <RowList>
-          {REMINDER_KINDS.map((kind) => (
-            <ReminderRow key={kind} kind={kind} />
-          ))}
-        </RowList>
-      </Section>
+      <RemindersSection />
       <AppearanceSection />
       <DataSection />
       <Section title={t('about.title')}>

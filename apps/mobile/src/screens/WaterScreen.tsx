@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AddWaterButton } from '../features/water/AddWaterButton';
 import { CustomAmount } from '../features/water/CustomAmount';
@@ -14,20 +15,24 @@ import { Section } from '../ui/Section';
 
 export function WaterScreen(): ReactElement {
   const { t } = useWords();
+  // The app's only gestures are here. With their root here too, Home starts without the library.
   return (
-    <Screen header={<BackHeader title={t('water.title')} />}>
-      <Card>
-        <WaterProgress large testID="water-total" />
-      </Card>
-      <Grid>
-        {[GLASS_ML, BOTTLE_ML].map((amountMl) => (
-          <AddWaterButton key={amountMl} amountMl={amountMl} testID={`water-add-${amountMl}`} />
-        ))}
-      </Grid>
-      <CustomAmount />
-      <Section title={t('water.entries')}>
-        <WaterEntries />
-      </Section>
-    </Screen>
+    <GestureHandlerRootView>
+      {' '}
+      <Screen header={<BackHeader title={t('water.title')} />}>
+        <Card>
+          <WaterProgress large testID="water-total" />
+        </Card>
+        <Grid>
+          {[GLASS_ML, BOTTLE_ML].map((amountMl) => (
+            <AddWaterButton key={amountMl} amountMl={amountMl} testID={`water-add-${amountMl}`} />
+          ))}
+        </Grid>
+        <CustomAmount />
+        <Section title={t('water.entries')}>
+          <WaterEntries />
+        </Section>
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

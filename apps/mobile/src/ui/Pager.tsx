@@ -7,14 +7,16 @@ import { Line } from './layout';
 import { SquareButton } from './SquareButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 type Step = { label: string; onPress: () => void; disabled?: boolean };
 
 type PagerProps = { title: string; previous: Step; next: Step; jump?: Step; testID: string };
 
 export function Pager({ title, previous, next, jump, testID }: PagerProps): ReactElement {
+  useAnnouncement(title);
   const heading = (
-    <Text aria-live="polite" variant="strong" centered style={styles.title}>
+    <Text tight variant="strong" centered style={styles.title}>
       {title}
     </Text>
   );

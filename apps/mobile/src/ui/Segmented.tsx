@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsCramped } from './useRoom';
 
-export type Option<Value> = { value: Value; label: string; detail?: string; testID?: string };
+type Option<Value> = { value: Value; label: string; detail?: string; testID?: string };
 
 export type ChoiceProps<Value> = {
   label: string;
@@ -31,6 +31,8 @@ export function Segmented<Value>({
           key={String(value)}
           role="radio"
           aria-checked={value === chosen}
+          // VoiceOver does not read a group's own label.
+          accessibilityHint={label}
           testID={testID}
           onPress={() => onChoose(value)}
           style={[styles.segment, isAcross && styles.equal]}

@@ -1,7 +1,8 @@
-import { useContext, useRef, useState, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { radius, size, space, typeface } from '../theme/scale';
+import { useWords } from '../i18n/words';
+import { radius, size, space, TIGHT_TEXT_SCALE, typeface } from '../theme/scale';
 import { themedStyles, usePalette } from '../theme/usePalette';
 import { ScrollerContext } from './Scroller';
 import { Text } from './Text';
@@ -20,15 +21,23 @@ export function TextBox({
   unit,
   invalid,
   variant = 'field',
+  autoFocus,
   onBlur,
   ...props
 }: TextBoxProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { t } = useWords();
+  const input = useRef<TextInput>(null);
   const box = useRef<View>(null);
   const { noteFocus } = useContext(ScrollerContext);
   const [isFocused, setIsFocused] = useState(false);
   const isCounter = variant === 'counter';
+
+  useEffect(() => {
+    // On iOS the input's own autoFocus does not select the contents.
+    if (autoFocus) input.current?.focus();
+  }, [autoFocus]);
 
   function followFocus(hasFocus: boolean): void {
     setIsFocused(hasFocus);
@@ -44,10 +53,13 @@ export function TextBox({
     >
       <TextInput
         {...props}
+        ref={input}
+        maxFontSizeMultiplier={isCounter ? TIGHT_TEXT_SCALE : undefined}
         aria-label={unit && !isCounter ? `${label} (${unit})` : label}
         selectTextOnFocus={!props.multiline}
         // On iOS this gives a number pad the Done key that it lacks.
         returnKeyType={props.multiline ? 'default' : 'done'}
+        inputAccessoryViewButtonLabel={t('common.done')}
         keyboardAppearance={palette.scheme}
         placeholderTextColor={palette.muted}
         onFocus={() => followFocus(true)}
@@ -92,12 +104,13 @@ const useStyles = themedStyles((palette) => ({
   counterInput: {
     minHeight: size.touch,
     padding: 0,
-    paddingBottom: 14,
+    paddingBottom: space.lg,
     textAlign: 'center',
     fontWeight: '700',
   },
   multiline: {
-    minHeight: 96,
+    // A fixed height, so that a long text cannot grow down behind the keyboard.
+    height: 112,
     paddingTop: space.md,
     paddingBottom: space.md,
     textAlignVertical: 'top',
@@ -107,7 +120,7 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 2,
+    bottom: 0,
     textAlign: 'center',
     pointerEvents: 'none',
   },

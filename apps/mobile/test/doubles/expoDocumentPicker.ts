@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { Platform } from 'react-native';
 
 import { cacheFolder } from './storage';
 
@@ -14,7 +15,13 @@ beforeEach(() => {
 export async function getDocumentAsync({ copyToCacheDirectory }) {
   const { bytes, size = bytes?.length } = nextPick;
   if (!bytes) return { canceled: true, assets: null };
-  const path = join(cacheFolder, `${randomUUID()}.bak`);
-  if (copyToCacheDirectory) writeFileSync(path, bytes);
-  return { canceled: false, assets: [{ name: '我的 diary.bak', uri: `file://${path}`, size }] };
+  let uri = 'content://documents/1';
+  // On iOS the system always makes a copy of its own first.
+  for (const makesCopy of [Platform.OS === 'ios', copyToCacheDirectory]) {
+    if (!makesCopy) continue;
+    const path = join(cacheFolder, `${randomUUID()}.bak`);
+    writeFileSync(path, bytes);
+    uri = `file://${path}`;
+  }
+  return { canceled: false, assets: [{ name: '我的 diary.bak', uri, size }] };
 }

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 const types = (file) => jest.requireActual(`expo-notifications/build/${file}.types`);
 export const { SchedulableTriggerInputTypes } = types('Notifications');
 export const { AndroidImportance } = types('NotificationChannelManager');
-export const { PermissionStatus } = jest.requireActual('expo-modules-core');
+export const { PermissionStatus } = jest.requireActual('expo');
 
 const IOS_LIMIT = 64;
 const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];

@@ -23,9 +23,12 @@ export function useRestore(): { start: () => void; dialog: ReactElement | null }
     setStep(null);
     if (!restored) return;
     // The language is now the restored diary's, not the one that this screen was drawn in.
-    const detail = restored.waterReminderThinned ? i18n.t('backup.waterThinned') : undefined;
-    showToast({ kind: 'done', title: i18n.t('backup.restored'), detail });
+    const toast = { kind: 'done', title: i18n.t('backup.restored') } as const;
+    showToast(toast);
     await attempt('reminder', adoptReminders());
+    // Only now, or it could expire behind the permission prompt.
+    if (restored.waterReminderThinned)
+      showToast({ ...toast, detail: i18n.t('backup.waterThinned') });
   }
 
   return {

@@ -43,7 +43,12 @@ export function BadgeTile({ badge, progress, record }: BadgeStanding): ReactElem
       ) : (
         <>
           <ProgressBar share={progress.done / progress.needed} />
-          <Line gap="xs" role="img" aria-label={say.labelled(t('badges.locked'), soFar)}>
+          <Line
+            gap="xs"
+            collapsable={false}
+            role="img"
+            aria-label={say.labelled(t('badges.locked'), soFar)}
+          >
             <Icon name="lock-closed" size={12} ink="muted" />
             <Text variant="caption" ink="muted">
               {soFar}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useStored } from '../../hooks/store';
 import { useWords } from '../../i18n/words';
@@ -13,23 +13,24 @@ export function WeightSheet({ onClose }: Closable): ReactElement {
   const { t } = useWords();
   const units = useStored(selectProfile).unitSystem;
   const latest = showWeight(useStored(selectEstimate).weightKg, units);
-  const [weight, setWeight] = useState({ text: '' });
-  const weightKg = readWeight(weight, units);
   return (
     <ProfileChangeSheet
       title={t('body.updateWeight')}
-      change={weightKg === null ? null : weighIn(weightKg)}
       onClose={onClose}
+      changeOf={(text) => {
+        const weightKg = readWeight({ text }, units);
+        return weightKg === null ? null : weighIn(weightKg);
+      }}
     >
-      {(field) => (
+      {({ value: text, onChangeText, ...field }) => (
         <WeightField
           {...field}
           label={t('log.weight')}
           placeholder={latest.text}
-          weight={weight}
+          weight={{ text }}
           units={units}
-          isValid={weightKg !== null}
-          onChange={setWeight}
+          isValid={readWeight({ text }, units) !== null}
+          onChange={(typed) => onChangeText(typed.text)}
         />
       )}
     </ProfileChangeSheet>

@@ -31,7 +31,7 @@ export function DaySection({ day, sessions, onLog }: DaySectionProps): ReactElem
         <>
           <SessionList sessions={sessions} onLog={onLog} testID="day-session" />
           {add && <Button variant="secondary" icon="add" {...add} />}
-          {isFull && <Text ink="muted">{t('cause.dayFull')}</Text>}
+          {isFull && <Text ink="muted">{t('cause.dayFull', LIMITS)}</Text>}
         </>
       )}
     </Section>

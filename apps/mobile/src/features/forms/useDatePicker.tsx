@@ -4,7 +4,6 @@ import type { InlinePickerProps, PickRequest } from '../../device/datePicker';
 import { reportFailure } from '../../hooks/useAttempt';
 import { useServices } from '../../hooks/useServices';
 import { useWords } from '../../i18n/words';
-import { usePalette } from '../../theme/usePalette';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Sheet, type Closable } from '../../ui/overlay/Sheet';
@@ -15,7 +14,6 @@ type PickerSheetProps = Question & Closable & { Picker: ComponentType<InlinePick
 
 function PickerSheet({ Picker, title, request, onPick, onClose }: PickerSheetProps): ReactElement {
   const { t, language } = useWords();
-  const { scheme } = usePalette();
   const [value, setValue] = useState(request.value);
   function finish(): void {
     onClose();
@@ -28,14 +26,7 @@ function PickerSheet({ Picker, title, request, onPick, onClose }: PickerSheetPro
       footer={<Button label={t('common.done')} testID="picker-done" onPress={finish} />}
     >
       <Column centered>
-        <Picker
-          {...request}
-          value={value}
-          onPick={setValue}
-          label={title}
-          locale={language}
-          themeVariant={scheme}
-        />
+        <Picker {...request} value={value} onPick={setValue} label={title} locale={language} />
       </Column>
     </Sheet>
   );

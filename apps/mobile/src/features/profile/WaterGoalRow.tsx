@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useStored } from '../../hooks/store';
 import { useWords } from '../../i18n/words';
@@ -14,17 +14,19 @@ import { WaterGoalField } from './WaterGoalField';
 
 function WaterGoalSheet({ goalMl, onClose }: Closable & { goalMl: number }): ReactElement {
   const { t } = useWords();
-  const [text, setText] = useState(String(goalMl));
-  const waterGoalMl = readWaterGoal(text);
   return (
     <ProfileChangeSheet
       title={t('water.title')}
-      change={waterGoalMl === null ? null : changeProfile({ waterGoalMl })}
+      initialText={String(goalMl)}
       onClose={onClose}
+      changeOf={(text) => {
+        const waterGoalMl = readWaterGoal(text);
+        return waterGoalMl === null ? null : changeProfile({ waterGoalMl });
+      }}
     >
       {(field) => (
         <>
-          <WaterGoalField {...field} value={text} onChangeText={setText} />
+          <WaterGoalField {...field} />
           <Text ink="muted">{t('water.goalFromToday')}</Text>
         </>
       )}

@@ -29,6 +29,7 @@ export function RecoveryMap({ statuses }: RecoveryMapProps): ReactElement {
   return (
     <View style={[styles.map, !isCramped && styles.sideBySide]}>
       <View
+        collapsable={false}
         role="img"
         aria-label={t('recovery.figure', { states: states.join('; ') })}
         style={styles.figure}

@@ -14,7 +14,7 @@ export function OverflowSheet({ resolveWith, abandon }: Overflow): ReactElement 
   const { alarmLimit } = useServices();
   const intervalHours = INTERVAL_THAT_ALWAYS_FITS;
   return (
-    <Sheet title={t('reminders.tooManyTitle')} onClose={abandon}>
+    <Sheet title={t('cause.tooManyAlarms')} onClose={abandon}>
       <Text ink="muted">{t('reminders.tooMany', { max: alarmLimit })}</Text>
       <Button
         label={t('reminders.everyHours', { count: intervalHours })}

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useStored } from '../../hooks/store';
 import { useWords } from '../../i18n/words';
@@ -27,16 +25,11 @@ export function WaterEntries(): ReactElement {
       />
     );
   }
-  // The app's only gestures are here. With their root here too, Home starts without the library.
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <RowList>
-        {entries.map((entry) => (
-          <WaterRow key={entry.id} {...entry} />
-        ))}
-      </RowList>
-    </GestureHandlerRootView>
+    <RowList>
+      {entries.map((entry) => (
+        <WaterRow key={entry.id} {...entry} />
+      ))}
+    </RowList>
   );
 }
-
-const styles = StyleSheet.create({ root: { flexGrow: 0 } });

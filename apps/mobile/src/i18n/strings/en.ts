@@ -382,10 +382,9 @@ export const en = {
     everyHours_one: 'Every hour',
     everyHours_other: 'Every {{count}} hours',
     everyDay: 'Every day',
-    blocked: 'Notifications are off for Restbeat',
     blockedDetail: 'Allow them in system settings to get reminders.',
+    allow: 'Allow notifications',
     openSettings: 'Open settings',
-    tooManyTitle: 'Too many reminders',
     tooMany:
       'This phone keeps {{max}} scheduled reminders, and the hourly water reminder on only some days uses most of them. Your change is not saved yet. To save it, change the water reminder to:',
     notification: {
@@ -471,11 +470,11 @@ export const en = {
   cause: {
     unknown: 'Nothing has changed. Please try again.',
     diskFull: 'The phone’s storage is full. Free some space and try again.',
-    dayFull: 'That day already has 10 sessions, the most it can hold.',
-    tooManyAlarms: 'The hourly water reminder leaves no room for it.',
-    notificationsDenied: 'Notifications are off for Restbeat.',
+    dayFull: 'That day already has {{sessionsPerDay}} sessions, the most it can hold.',
+    tooManyAlarms: 'Too many reminders',
+    notificationsDenied: 'Notifications are off for Restbeat',
     emptyFile: 'That file is empty.',
-    hugeFile: 'That file is larger than 200 MB.',
+    hugeFile: 'That file is larger than {{backupMegabytes}} MB.',
     foreignFile: 'That file is not a Restbeat backup.',
     newerFile: 'That backup is from a newer Restbeat. Update the app first.',
     damagedFile: 'That backup is damaged or incomplete.',

@@ -374,10 +374,9 @@ export const ko: Strings = {
     everyHours_one: '{{count}}시간마다',
     everyHours_other: '{{count}}시간마다',
     everyDay: '매일',
-    blocked: 'Restbeat 알림이 꺼져 있어요',
     blockedDetail: '알림을 받으려면 시스템 설정에서 허용해 주세요.',
+    allow: '알림 허용하기',
     openSettings: '설정 열기',
-    tooManyTitle: '알림이 너무 많아요',
     tooMany:
       '이 휴대폰은 알림을 {{max}}개까지 예약할 수 있는데, 일부 요일에만 매시간 울리는 물 알림이 대부분을 차지해요. 변경 내용은 아직 저장되지 않았어요. 저장하려면 물 알림을 이렇게 바꿔 주세요.',
     notification: {
@@ -462,11 +461,11 @@ export const ko: Strings = {
   cause: {
     unknown: '바뀐 내용은 없어요. 다시 시도해 주세요.',
     diskFull: '저장 공간이 가득 찼어요. 정리한 뒤 다시 시도해 주세요.',
-    dayFull: '하루에 기록할 수 있는 운동 10회가 이미 찼어요.',
-    tooManyAlarms: '매시간 울리는 물 알림 때문에 자리가 없어요.',
-    notificationsDenied: 'Restbeat 알림이 꺼져 있어요.',
+    dayFull: '하루에 기록할 수 있는 운동 {{sessionsPerDay}}회가 이미 찼어요.',
+    tooManyAlarms: '알림이 너무 많아요',
+    notificationsDenied: 'Restbeat 알림이 꺼져 있어요',
     emptyFile: '빈 파일이에요.',
-    hugeFile: '200MB가 넘는 파일이에요.',
+    hugeFile: '{{backupMegabytes}}MB가 넘는 파일이에요.',
     foreignFile: 'Restbeat 백업 파일이 아니에요.',
     newerFile: '더 새로운 버전에서 만든 백업이에요. 먼저 앱을 업데이트해 주세요.',
     damagedFile: '백업이 손상되었거나 일부가 빠져 있어요.',

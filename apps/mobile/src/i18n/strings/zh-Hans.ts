@@ -381,10 +381,9 @@ export const zhHans: Strings = {
     everyHours_one: '每{{count}}小时',
     everyHours_other: '每{{count}}小时',
     everyDay: '每天',
-    blocked: 'Restbeat的通知已关闭',
     blockedDetail: '请在系统设置中允许通知，才能收到提醒。',
+    allow: '允许通知',
     openSettings: '打开设置',
-    tooManyTitle: '提醒太多了',
     tooMany:
       '这部手机最多保留{{max}}条定时提醒，而只在部分日子里每小时一次的饮水提醒占用了大部分。你的更改还没有保存。如需保存，请将饮水提醒改为：',
     notification: {
@@ -469,11 +468,11 @@ export const zhHans: Strings = {
   cause: {
     unknown: '数据没有变化，请重试。',
     diskFull: '手机存储空间已满，请清理后重试。',
-    dayFull: '这一天已有10次训练，达到上限。',
-    tooManyAlarms: '每小时一次的饮水提醒已占满名额。',
-    notificationsDenied: 'Restbeat的通知已关闭。',
+    dayFull: '这一天已有{{sessionsPerDay}}次训练，达到上限。',
+    tooManyAlarms: '提醒太多了',
+    notificationsDenied: 'Restbeat的通知已关闭',
     emptyFile: '这个文件是空的。',
-    hugeFile: '这个文件超过了200 MB。',
+    hugeFile: '这个文件超过了{{backupMegabytes}} MB。',
     foreignFile: '这个文件不是Restbeat的备份。',
     newerFile: '这份备份来自更新版本的Restbeat，请先更新应用。',
     damagedFile: '这份备份已损坏或不完整。',

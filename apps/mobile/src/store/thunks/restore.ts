@@ -1,6 +1,8 @@
 import { vetBackup } from '../../db/backup/backupRepo';
 import { checkSize } from '../../db/backup/checkStructure';
+import { createConnection } from '../../db/connection';
 import { measureDiary, type DiarySize } from '../../db/sessionRepo';
+import type { Sql } from '../../db/sql';
 import type { PickedBackup } from '../../device/backupPicker';
 import { localDay } from '../../rules/days';
 import { selectProfile, selectStatus } from '../selectors/diary';
@@ -21,6 +23,17 @@ type RestoreDialogue = {
   confirm: (comparison: Comparison) => Promise<boolean>;
 };
 
+/** No transaction can cover deleting a file, so the restore is first tried in a scratch one. */
+function clearUnreadableDiary(restoreInto: (sql: Sql) => Promise<unknown>): Thunk {
+  return async (_dispatch, _getState, { db }) => {
+    const name = 'rehearsal.db';
+    const scratch = createConnection(name);
+    await noteCopy({ database: { name } });
+    await scratch.write(restoreInto).finally(scratch.destroy);
+    await db.destroy();
+  };
+}
+
 function restoreFrom(picked: PickedBackup, dialogue: RestoreDialogue): Thunk<Restored | null> {
   const onChecked = (share: number): void => dialogue.onProgress({ stage: 'checking', share });
   const onCopied = (share: number): void => dialogue.onProgress({ stage: 'copying', share });
@@ -28,14 +41,17 @@ function restoreFrom(picked: PickedBackup, dialogue: RestoreDialogue): Thunk<Res
   return async (dispatch, getState, { db, clock, alarmLimit }) => {
     checkSize(picked.bytes);
     onChecked(0);
+    const today = localDay(clock.now());
     const file = await picked.open();
     try {
-      await vetBackup(file, picked.bytes, localDay(clock.now()), onChecked);
+      await vetBackup(file, picked.bytes, today, onChecked);
       const current = selectStatus(getState()) === 'open' ? await db.read(measureDiary) : null;
       if (!(await dialogue.confirm({ backup: await measureDiary(file), current }))) return null;
       onCopied(0);
-      if (!current) await db.destroy();
-      return await dispatch(commit((visit) => replaceDiary(visit, file, alarmLimit, onCopied)));
+      const copyInto = (sql: Sql): Promise<Restored> =>
+        replaceDiary(sql, file, today, alarmLimit, onCopied);
+      if (!current) await dispatch(clearUnreadableDiary(copyInto));
+      return await dispatch(commit(({ sql }) => copyInto(sql)));
     } finally {
       await file.closeAsync().catch(() => undefined);
     }

@@ -3,15 +3,16 @@ import type { ProgressListener } from '../../db/backup/batches';
 import { emptyTables } from '../../db/emptyTables';
 import { findReminders, putReminder } from '../../db/reminderRepo';
 import type { Sql } from '../../db/sql';
+import type { Day } from '../../rules/days';
 import { alarmCount, INTERVAL_THAT_ALWAYS_FITS } from '../../rules/reminders';
 import { buildRuns } from './runs';
-import type { Visit } from './visit';
 
 export type Restored = { waterReminderThinned: boolean };
 
 export async function replaceDiary(
-  { sql, today }: Visit,
+  sql: Sql,
   backup: Sql,
+  today: Day,
   alarmLimit: number,
   onProgress: ProgressListener,
 ): Promise<Restored> {

@@ -43,7 +43,10 @@ export function OverlayHost({ children }: WithChildren): ReactElement {
   );
 }
 
-/** Its children are drawn in the host, so they cannot use a screen's navigation hooks. */
+/**
+ * Its children are drawn in the host, one commit later. So they cannot use a screen's navigation
+ * hooks, and a text field's state has to live among them, or each keystroke is briefly undone.
+ */
 export function Portal({ children }: WithChildren): null {
   const id = useId();
   const place = useContext(PlaceContext);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
@@ -18,14 +18,16 @@ const READING_MS = 6000;
 let shownCount = 0;
 
 export function showToast(toast: Toast): void {
+  // Undo belongs near the thumb, and must not cover the way back.
+  const isAtBottom = toast.kind === 'done' && toast.action;
+  if (isAtBottom) Keyboard.dismiss();
   const message: ToastMessage = {
     toast,
     serial: ++shownCount,
     message: toast.title,
     autoHide: toast.kind !== 'banner',
     duration: toast.action || toast.detail ? READING_MS : GLANCE_MS,
-    // Undo belongs near the thumb, and must not cover the way back.
-    position: toast.kind === 'done' && toast.action ? 'bottom' : 'top',
+    position: isAtBottom ? 'bottom' : 'top',
   };
   showMessage(message);
 }

@@ -371,7 +371,6 @@ export const en = {
   reminders: {
     title: 'Reminders',
     name: { water: 'Water reminder', strength: 'Strength reminder', cardio: 'Cardio reminder' },
-    off: 'Off',
     next: 'Next: {{day}} at {{time}}',
     paused: 'Paused until notifications are allowed',
     time: 'Time',

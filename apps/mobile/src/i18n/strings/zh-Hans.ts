@@ -370,7 +370,6 @@ export const zhHans: Strings = {
   reminders: {
     title: '提醒',
     name: { water: '饮水提醒', strength: '力量训练提醒', cardio: '有氧提醒' },
-    off: '已关闭',
     next: '下次：{{day}} {{time}}',
     paused: '已暂停，允许通知后继续',
     time: '时间',

@@ -5,6 +5,7 @@ import { WorkoutForm } from '../features/log/WorkoutForm';
 import { useStored } from '../hooks/store';
 import { useAttempt } from '../hooks/useAttempt';
 import { useWords } from '../i18n/words';
+import { selectLogStage } from '../store/selectors/log';
 import { openLog } from '../store/thunks/log';
 import { BackHeader } from '../ui/headers';
 import { Screen } from '../ui/Screen';
@@ -15,8 +16,7 @@ export function LogScreen({ navigation, route }: StackProps<'log'>): ReactElemen
   const attempt = useAttempt();
   // Read once, so that a reminder tapped in the middle of a log does not reset it.
   const [start] = useState({ ...route.params });
-  // Until this screen's log has opened, the store may still hold the last one.
-  const status = useStored(({ log }) => (log?.start === start ? log.status : undefined));
+  const status = useStored((state) => selectLogStage(state, start));
   const rejectedSaves = useStored(({ log }) => log?.rejectedSaves);
 
   useEffect(() => {

@@ -3,13 +3,20 @@ import { createSelector } from '@reduxjs/toolkit';
 import { totalKcalOf } from '../../rules/calories';
 import { readLogForm, type LogFault, type LogForm } from '../../rules/logForm';
 import { totalMinutes, type Session } from '../../rules/training';
-import type { OpenLog } from '../slices/log';
+import type { LogStart, OpenLog } from '../slices/log';
 import type { State } from '../state';
 import { selectProfile, selectToday } from './diary';
 
 export function selectLog(state: State): OpenLog {
   if (!state.log) throw new Error('No log is open');
   return state.log;
+}
+
+/** Undefined until the log with this start has opened, as the store may still hold the last one. */
+export function selectLogStage({ log }: State, start: LogStart): OpenLog['status'] | undefined {
+  if (log?.start !== start) return undefined;
+  // A save under way changes nothing on screen, so it should cause no redraw.
+  return log.status === 'saving' ? 'editing' : log.status;
 }
 
 export const selectForm = (state: State): LogForm => selectLog(state).form;

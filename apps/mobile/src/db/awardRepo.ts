@@ -1,16 +1,17 @@
-import type { Award, AwardRecord } from '../rules/badges';
+import type { Award, AwardRecord, BadgeKey } from '../rules/badges';
 import type { Day } from '../rules/days';
 import { recordId } from './recordId';
 import type { Sql } from './sql';
 
-/** False if the diary had this award already. */
-export async function grantAward(sql: Sql, award: Award): Promise<boolean> {
-  const { changes } = await sql.runAsync(
-    `INSERT INTO badge_award (id, badge_key, week_start, awarded_at) VALUES (?, ?, ?, ?)
-     ON CONFLICT DO NOTHING`,
-    [recordId(), award.badge, award.weekStart, award.awardedAt],
+/** Gives the badges of the awards that the diary did not have already. */
+export async function addAwards(sql: Sql, awards: Award[]): Promise<BadgeKey[]> {
+  const added = await sql.getAllAsync<Pick<Award, 'badge'>>(
+    `INSERT OR IGNORE INTO badge_award (id, badge_key, week_start, awarded_at)
+     SELECT value ->> 'id', value ->> 'badge', value ->> 'weekStart', value ->> 'awardedAt'
+     FROM json_each(?) RETURNING badge_key AS badge`,
+    [JSON.stringify(awards.map((award) => ({ ...award, id: recordId() })))],
   );
-  return changes > 0;
+  return added.map(({ badge }) => badge);
 }
 
 export function findWeekAwards(sql: Sql, monday: Day): Promise<Award[]> {

@@ -1,6 +1,6 @@
 import type { Day } from '../rules/days';
 import {
-  isGroup,
+  isCardio,
   SUBJECTS,
   type DatedEffort,
   type LastEfforts,
@@ -38,12 +38,15 @@ export async function dropEntries(sql: Sql, sessionId: string): Promise<void> {
 }
 
 export async function addEntries(sql: Sql, { id, date, entries }: Session): Promise<void> {
-  for (const [position, entry] of entries.entries()) {
-    const { table, subject } = isGroup(entry.subject) ? STRENGTH : CARDIO;
+  const rows = entries.map((entry, position) => ({ ...entry, position, id: recordId() }));
+  for (const names of [STRENGTH, CARDIO]) {
     await sql.runAsync(
-      `INSERT INTO ${table} (id, session_id, date, position, ${subject}, minutes, intensity, kcal)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-      [recordId(), id, date, position, entry.subject, entry.minutes, entry.intensity, entry.kcal],
+      `INSERT INTO ${names.table}
+         (session_id, date, id, position, ${names.subject}, minutes, intensity, kcal)
+       SELECT ?, ?, value ->> 'id', value ->> 'position', value ->> 'subject',
+              value ->> 'minutes', value ->> 'intensity', value ->> 'kcal'
+       FROM json_each(?)`,
+      [id, date, JSON.stringify(rows.filter((row) => isCardio(row) === (names === CARDIO)))],
     );
   }
 }

@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { useStored } from '../../hooks/store';
 import { useWords } from '../../i18n/words';
 import { totalKcalOf } from '../../rules/calories';
-import { subjectsOf, totalMinutes } from '../../rules/training';
+import { subjectsOf, totalMinutes, type Session } from '../../rules/training';
 import { selectProfile, selectToday } from '../../store/selectors/diary';
 import { selectRepeats } from '../../store/selectors/home';
 import { Row } from '../../ui/Row';
 import { RowList } from '../../ui/RowList';
 import type { OpensLog } from '../sessions/SessionList';
 
-export function RepeatList({ onLog }: OpensLog): ReactElement | null {
+type RepeatRowsProps = OpensLog & { repeats: Session[] };
+
+const RepeatRows = memo(function RepeatRows({
+  repeats,
+  onLog,
+}: RepeatRowsProps): ReactElement | null {
   const { t, say, dates } = useWords();
-  const repeats = useStored(selectRepeats);
   const today = useStored(selectToday);
   const { weightKg } = useStored(selectProfile);
   if (repeats.length === 0) return null;
@@ -36,4 +40,9 @@ export function RepeatList({ onLog }: OpensLog): ReactElement | null {
       ))}
     </RowList>
   );
+});
+
+export function RepeatList({ onLog }: OpensLog): ReactElement {
+  // After a save, the advice above matters more and is drawn first.
+  return <RepeatRows repeats={useDeferredValue(useStored(selectRepeats))} onLog={onLog} />;
 }

@@ -2,30 +2,18 @@ import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { useStored } from '../../hooks/store';
-import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useWords } from '../../i18n/words';
-import { addDays, type Day } from '../../rules/days';
 import { splitOf, SPLITS, toggleGroup, toggleSplit } from '../../rules/prefill';
-import { conflictingGroups, restingGroups } from '../../rules/recovery';
-import { GROUPS, groupsOf, type Group } from '../../rules/training';
+import { conflictingGroups } from '../../rules/recovery';
+import { GROUPS, groupsOf } from '../../rules/training';
 import { selectToday } from '../../store/selectors/diary';
-import { selectEdited, selectEntries, selectForm } from '../../store/selectors/log';
-import { readDay } from '../../store/thunks/history';
+import { selectEntries, selectForm } from '../../store/selectors/log';
 import { Caution } from '../../ui/Caution';
 import { Chip } from '../../ui/Chip';
 import { Grid } from '../../ui/Grid';
 import { STATE_ICONS } from '../recovery/stateLook';
 import { useFormChange } from './useFormChange';
-
-function useRestingGroups(date: Day): Group[] {
-  const editedId = useStored((state) => selectEdited(state)?.id);
-  const dayBefore = useDiaryQuery(readDay, addDays(date, -1)) ?? [];
-  // A session moved a day later does not conflict with itself.
-  return restingGroups(
-    date,
-    dayBefore.filter(({ id }) => id !== editedId),
-  );
-}
+import { useRestingGroups } from './useRestingGroups';
 
 export const GroupPicker = memo(function GroupPicker(): ReactElement {
   const { t, say } = useWords();

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day, Time } from '../../rules/days';
 import type { Pulse } from '../transactions/readPulse';
@@ -23,6 +23,15 @@ const initialState: DiaryState = {
   revision: 0,
 };
 
+/** A part that reads the same as before keeps its identity, so that nothing redraws for it. */
+function updatePulse(pulse: Pulse, parts: Partial<Pulse>): void {
+  const before: Record<string, unknown> | undefined = original(pulse);
+  const changed = Object.entries(parts).filter(
+    ([name, part]) => JSON.stringify(part) !== JSON.stringify(before?.[name]),
+  );
+  Object.assign(pulse, Object.fromEntries(changed));
+}
+
 export const diarySlice = createSlice({
   name: 'diary',
   initialState,
@@ -31,10 +40,14 @@ export const diarySlice = createSlice({
       state.status = payload;
     },
     pulseRead(state, { payload }: PayloadAction<Pick<DiaryState, 'today' | 'pulse'>>) {
-      return { ...state, ...payload, status: 'open', revision: state.revision + 1 };
+      if (state.pulse && payload.pulse) updatePulse(state.pulse, payload.pulse);
+      else state.pulse = payload.pulse;
+      state.today = payload.today;
+      state.status = 'open';
+      state.revision += 1;
     },
     pulsePartRead(state, { payload }: PayloadAction<Partial<Pulse>>) {
-      if (state.pulse) Object.assign(state.pulse, payload);
+      if (state.pulse) updatePulse(state.pulse, payload);
       state.revision += 1;
     },
     clockRead(state, { payload }: PayloadAction<Time>) {

@@ -1,4 +1,4 @@
-import { grantAward } from '../../db/awardRepo';
+import { addAwards } from '../../db/awardRepo';
 import { findLongestRun } from '../../db/runRepo';
 import { findSessions } from '../../db/sessionRepo';
 import { together, type Sql } from '../../db/sql';
@@ -21,11 +21,7 @@ export async function readWeekAround(sql: Sql, day: Day): Promise<WeekRecords> {
 /** Gives the badges that are newly earned. */
 export async function grantAwards({ sql, now }: Visit, week: WeekRecords): Promise<BadgeKey[]> {
   const facts = { ...week, runLength: await findLongestRun(sql) };
-  const earned: BadgeKey[] = [];
-  for (const award of deservedAwards(week.monday, facts, now)) {
-    if (await grantAward(sql, award)) earned.push(award.badge);
-  }
-  return earned;
+  return addAwards(sql, deservedAwards(week.monday, facts, now));
 }
 
 export async function grantAwardsAround(visit: Visit, day: Day): Promise<BadgeKey[]> {

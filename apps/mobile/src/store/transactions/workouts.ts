@@ -3,6 +3,7 @@ import { addEntries, dropEntries } from '../../db/entryRepo';
 import { dropSessionEstimate, putEstimate } from '../../db/estimateRepo';
 import { recordId } from '../../db/recordId';
 import { dropSession, findSessions, putSession } from '../../db/sessionRepo';
+import { together } from '../../db/sql';
 import type { BadgeKey } from '../../rules/badges';
 import { estimateBody } from '../../rules/bodyFat';
 import type { Day } from '../../rules/days';
@@ -48,12 +49,10 @@ export async function writeWorkout(
 ): Promise<BadgeKey[]> {
   const { sql, now } = visit;
   const { date, weightKg } = workout;
-  const isNewOnDate = date !== edited?.date;
-  if (isNewOnDate && (await findSessions(sql, date, date)).length >= LIMITS.sessionsPerDay) {
+  const [profile, sameDay] = await together(readProfile(visit), findSessions(sql, date, date));
+  if (date !== edited?.date && sameDay.length >= LIMITS.sessionsPerDay)
     throw new Refusal('dayFull');
-  }
 
-  const profile = await readProfile(visit);
   const origin = edited ?? { id: recordId(), createdAt: now, profileWeightKg: profile.weightKg };
   const session = sessionOf(origin, workout, now);
   await putSession(sql, session);

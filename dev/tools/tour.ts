@@ -127,6 +127,9 @@ async function tourCrowdedDiary(stop: Stop): Promise<void> {
 export async function tour(page: Page, today: Day, look: Look): Promise<void> {
   const stop: Stop = async (name, ...testIds) => {
     await tap(page, ...testIds);
+    if (/-(sheet|dialog)$/.test(name))
+      await page.getByRole('dialog').getByRole('heading').waitFor();
+    if (/-(toast|banner)$/.test(name)) await page.getByTestId('toast').waitFor();
     await page.waitForTimeout(SETTLING_MS);
     await look(name);
   };
@@ -134,7 +137,6 @@ export async function tour(page: Page, today: Day, look: Look): Promise<void> {
     await page.reload();
     await tap(page, 'tab-settings');
     await pickBackup(page, 'settings-restore', await sampleFile(sample));
-    await page.getByTestId('confirm').waitFor();
     await stop('restore-dialog');
     await tap(page, 'confirm');
     await page.getByRole('dialog').waitFor({ state: 'detached' });

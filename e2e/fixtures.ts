@@ -13,7 +13,7 @@ export { expect };
 export const DESKTOP = { width: 1280, height: 900 };
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   address: [async ({}, use) => use(await serve()), { scope: 'worker' }],
 
   /** Any test fails if the page logs a problem or sends a request beyond the preview. */

@@ -1,27 +1,14 @@
-import { createConnection } from '@restbeat/mobile/src/db/connection';
-import { emptyTables } from '@restbeat/mobile/src/db/emptyTables';
-import { localDay } from '@restbeat/mobile/src/rules/days';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { generateDiary } from '../samples/generateDiary';
-import { writeSample } from '../samples/writeSample';
 import { daysAhead, movableClock, returnToForeground } from '../standIns/clock';
 import { notificationsAllowed } from '../standIns/reminders';
 import { captureFails } from '../standIns/sharing';
 import type { Signal } from '../standIns/signal';
 import { AlarmList } from './AlarmList';
+import { requestSample } from './sampleLoading';
 import { useSignal } from './useSignal';
 
 const SAMPLE_DAYS = { None: 0, 'Eight weeks': 56, 'Ten years': 3652 };
-
-async function loadSample(days: number): Promise<void> {
-  const today = localDay(movableClock.now());
-  await createConnection().write(async (sql) => {
-    await emptyTables(sql);
-    if (days > 0) await writeSample(sql, generateDiary({ today, days, seed: 1 }));
-  });
-  location.reload();
-}
 
 function Toggle({ label, value }: { label: string; value: Signal<boolean> }): ReactElement {
   return (
@@ -41,7 +28,6 @@ function Toggle({ label, value }: { label: string; value: Signal<boolean> }): Re
 
 export function Panel(): ReactElement {
   const ahead = useSignal(daysAhead);
-  const [isLoading, setIsLoading] = useState(false);
   return (
     <aside lang="en" className="panel" aria-label="Preview controls">
       <h1>Restbeat preview</h1>
@@ -51,14 +37,7 @@ export function Panel(): ReactElement {
       <p>Loading one replaces the diary in this browser.</p>
       <div className="buttons">
         {Object.entries(SAMPLE_DAYS).map(([name, days]) => (
-          <button
-            key={name}
-            disabled={isLoading}
-            onClick={() => {
-              setIsLoading(true);
-              void loadSample(days);
-            }}
-          >
+          <button key={name} onClick={() => requestSample(days)}>
             {name}
           </button>
         ))}

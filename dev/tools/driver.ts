@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-// Steps through the preview's screens, shared by the browser tests, the screenshots and the benchmark.
+// Steps through the preview, shared by the browser tests, the screenshots and the benchmark.
 
 export async function tap(page: Page, ...testIds: string[]): Promise<void> {
   for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).click();

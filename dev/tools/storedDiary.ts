@@ -5,7 +5,7 @@ type StoredFiles = JSHandle<FileSystemFileHandle[]>;
 /** expo-sqlite puts a header of this size in front of each file's content. */
 const HEADER_BYTES = 4096;
 
-/** Closes the app, so that nothing holds the browser's database files, and reopens it afterwards. */
+/** Closes the app, so that nothing holds its database files, and reopens it afterwards. */
 async function withStoredFiles<Result>(
   page: Page,
   work: (files: StoredFiles) => Promise<Result>,

@@ -123,7 +123,7 @@ async function tourCrowdedDiary(stop: Stop): Promise<void> {
   await stop('delete-dialog', 'log-delete');
 }
 
-/** From a fresh install, visits each screen, sheet, dialog and toast: empty, ordinary and crowded. */
+/** Visits each screen, sheet, dialog and toast: empty, ordinary and crowded. */
 export async function tour(page: Page, today: Day, look: Look): Promise<void> {
   const stop: Stop = async (name, ...testIds) => {
     await tap(page, ...testIds);

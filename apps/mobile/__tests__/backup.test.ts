@@ -128,6 +128,20 @@ describe('when the database will not open', () => {
   });
 });
 
+test('a diary that opens but is damaged further in can still be replaced by a backup', async () => {
+  const diary = generateDiary({ today: TODAY, days: 400, seed: 7 });
+  diary.workouts[120].note = 'Long ago';
+  await givenDiary(diary);
+  const bytes = diaryBytes();
+  const oldPage = Math.floor(bytes.indexOf('Long ago') / 4096) * 4096;
+  writeFileSync(diaryPath, bytes.fill(0xff, oldPage, oldPage + 4096));
+  nextPick.bytes = await backupOf({ workouts: [workout(TODAY, 'legs')] });
+  await launch();
+  await tap('tab-settings', 'settings-restore', 'confirm');
+  await tap(button('Restore a backup'), 'confirm');
+  expect(stored().session).toHaveLength(1);
+});
+
 test('a database from a newer release is left untouched', async () => {
   const newer = tampered(await backupOf({}), 'PRAGMA user_version = 99');
   writeFileSync(diaryPath, newer);

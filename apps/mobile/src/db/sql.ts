@@ -40,3 +40,7 @@ export async function atomically<Result>(sql: Sql, work: () => Promise<Result>):
 export function isDiskFull(error: unknown): boolean {
   return /disk is full/.test(String(error));
 }
+
+export function isDamage(error: unknown): boolean {
+  return /disk image is malformed/.test(String(error));
+}

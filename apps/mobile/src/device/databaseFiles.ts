@@ -10,7 +10,7 @@ export function databasePath(name: string): string {
   return `${String(defaultDatabaseDirectory)}/${name}`;
 }
 
-/** Takes with it the journal that a kill may have left. A file that is not there counts as removed. */
+/** Takes with it any journal that a kill has left. A missing file counts as removed. */
 export async function removeDatabaseFile({ name, directory }: DatabaseFile): Promise<void> {
   for (const file of [name, `${name}-journal`]) {
     try {

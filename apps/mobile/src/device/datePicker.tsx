@@ -15,7 +15,7 @@ export type InlinePickerProps = PickRequest & {
   locale: string;
 };
 
-/** Android's picker is a dialog of its own. That of iOS is a view, which the app puts in a sheet. */
+/** Android's picker is a dialog of its own. That of iOS is a view, shown in a sheet. */
 export type DatePicker =
   | { kind: 'dialog'; open: (request: PickRequest) => Promise<Date | null> }
   | { kind: 'inline'; Picker: ComponentType<InlinePickerProps> };

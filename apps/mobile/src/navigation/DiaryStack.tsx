@@ -17,7 +17,7 @@ import { DiaryTabs } from './DiaryTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** With Metro's inline requires, `getComponent` leaves a screen's code unread until it is opened. */
+/** With inline requires, `getComponent` leaves a screen's code unread until it is opened. */
 export function DiaryStack(): ReactElement {
   const isOnboarded = useStored(selectIsOnboarded);
   const animation = useReducedMotion() ? 'none' : 'default';

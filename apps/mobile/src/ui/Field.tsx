@@ -7,7 +7,7 @@ import { TextBox, type TextBoxProps } from './TextBox';
 
 type FieldProps = { label: string; error?: string | false; children: ReactNode };
 
-/** A label above a control, and its error below. The control repeats the label to screen readers. */
+/** A label above a control, and its error below. Screen readers get the control's own label. */
 export function Field({ label, error, children }: FieldProps): ReactElement {
   return (
     <Column gap="xs">

@@ -117,7 +117,7 @@ async function summaryOf({ dispatch, getState }) {
   };
 }
 
-// Each run starts at 23:30 on the eve of its zone's clock change, and first steps through that night.
+// Each run starts on the eve of a clock change or a new year, and steps through that night.
 test.each([
   ['America/New_York', '2026-03-07', 1],
   ['America/New_York', '2026-10-31', 2],

@@ -1,7 +1,7 @@
-import type { Sql } from '../../db/sql';
+import { isDamage, type Sql } from '../../db/sql';
 import type { Clock } from '../../device/clock';
 import { localDay } from '../../rules/days';
-import { pulsePartRead, pulseRead } from '../slices/diary';
+import { openingFailed, pulsePartRead, pulseRead } from '../slices/diary';
 import type { Thunk } from '../state';
 import { readPulse, type Pulse } from '../transactions/readPulse';
 import type { Visit } from '../transactions/visit';
@@ -38,4 +38,16 @@ export function commit<Result>(work: Work<Result>, readPart?: Work<Partial<Pulse
     dispatch(update);
     return result;
   };
+}
+
+/**
+ * For work on the whole diary. One that opened but is damaged further in can be neither erased nor
+ * replaced in place, so it counts as unreadable, and that screen offers the ways out.
+ */
+export function watchingForDamage<Result>(work: Thunk<Result>): Thunk<Result> {
+  return (dispatch) =>
+    dispatch(work).catch((error: unknown) => {
+      if (isDamage(error)) dispatch(openingFailed('unreadable'));
+      throw error;
+    });
 }

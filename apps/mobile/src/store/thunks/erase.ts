@@ -3,7 +3,7 @@ import { removeFlag } from '../../device/flagStorage';
 import { DEFAULT_PREFERENCES } from '../../rules/preferences';
 import { phoneChanged } from '../slices/phone';
 import type { Thunk } from '../state';
-import { commit } from './access';
+import { commit, watchingForDamage } from './access';
 import { removeAllCopies } from './copies';
 
 /**
@@ -12,7 +12,7 @@ import { removeAllCopies } from './copies';
  */
 export function eraseEverything(): Thunk<boolean> {
   return async (dispatch, _getState, { db, scheduler, inbox, alarmQueue }) => {
-    await alarmQueue(() => dispatch(commit(({ sql }) => emptyTables(sql))));
+    await alarmQueue(() => dispatch(watchingForDamage(commit(({ sql }) => emptyTables(sql)))));
     dispatch(phoneChanged({ preferences: DEFAULT_PREFERENCES, remindersBlocked: false }));
     const outcomes = await Promise.allSettled([
       db.read(releaseFreePages),

@@ -8,7 +8,7 @@ import { localDay } from '../../rules/days';
 import { selectProfile, selectStatus } from '../selectors/diary';
 import type { Thunk } from '../state';
 import { replaceDiary, type Restored } from '../transactions/replaceDiary';
-import { commit } from './access';
+import { commit, watchingForDamage } from './access';
 import { noteCopy, removeCopy } from './copies';
 import { changePreferences } from './preferences';
 
@@ -67,7 +67,7 @@ export function restoreBackup(dialogue: RestoreDialogue): Thunk<Restored | null>
     const tidying = copy ? [removeCopy(copy)] : [];
     try {
       if (copy) await noteCopy(copy);
-      const restored = await dispatch(restoreFrom(picked, dialogue));
+      const restored = await dispatch(watchingForDamage(restoreFrom(picked, dialogue)));
       if (restored) {
         const { language } = selectProfile(getState());
         tidying.push(changePreferences({ language, backupSettledAt: clock.now() }));

@@ -35,6 +35,13 @@ const zones = [
   { target: './apps/mobile', from: './dev', message: 'Stand-ins are handed in, not imported.' },
 ];
 
+const OUTSIDE_TEXT = ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/]))';
+
+const looseText = {
+  selector: `${OUTSIDE_TEXT} > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])`,
+  message: 'A phone rejects text outside <Text>, though Jest and the built preview let it pass.',
+};
+
 const TESTS = ['**/__tests__/**', 'apps/mobile/test/**', 'e2e/**'];
 
 export default defineConfig(
@@ -59,4 +66,5 @@ export default defineConfig(
       'import-x/no-restricted-paths': ['error', { zones }],
     },
   },
+  { files: ['apps/mobile/**/*.tsx'], rules: { 'no-restricted-syntax': ['error', looseText] } },
 );

@@ -18,7 +18,6 @@ export function WaterScreen(): ReactElement {
   // The app's only gestures are here. With their root here too, Home starts without the library.
   return (
     <GestureHandlerRootView>
-      {' '}
       <Screen header={<BackHeader title={t('water.title')} />}>
         <Card>
           <WaterProgress large testID="water-total" />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useStored } from '../../hooks/store';
+import { isSameData } from '../../rules/isSameData';
 import {
   BLANK_PROFILE_FORM,
   formOfProfile,
@@ -47,7 +48,7 @@ export function useProfileEditor(): ProfileEditor {
       hasTriedToSave: rejectedSaves > 0,
       onChange: (change) => setEdits((before) => ({ ...before, ...change })),
     },
-    hasChanges: JSON.stringify(form) !== JSON.stringify(untouched),
+    hasChanges: !isSameData(form, untouched),
     isSaved,
     rejectedSaves,
     save,

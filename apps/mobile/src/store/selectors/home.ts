@@ -29,11 +29,12 @@ export const selectRepeats = createSelector([selectToday, selectSessions], worko
 
 export const selectTodaysSessions = createSelector([selectToday, selectSessions], sessionsOn);
 
-export function selectIsBackupDue(state: State): boolean {
-  const { span, latestSaveTimes } = selectPulse(state);
-  const settledAt = selectPreferences(state).backupSettledAt;
-  if (!span) return false;
-  const since = settledAt === null ? span.first : localDay(settledAt);
-  const uncovered = latestSaveTimes.filter((savedAt) => savedAt > (settledAt ?? -Infinity));
-  return isBackupDue(selectToday(state), since, uncovered.length);
-}
+export const selectIsBackupDue = createSelector(
+  [selectToday, selectPulse, selectPreferences],
+  (today, { span, latestSaveTimes }, { backupSettledAt: settledAt }) => {
+    if (!span) return false;
+    const since = settledAt === null ? span.first : localDay(settledAt);
+    const uncovered = latestSaveTimes.filter((savedAt) => savedAt > (settledAt ?? -Infinity));
+    return isBackupDue(today, since, uncovered.length);
+  },
+);

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { totalKcalOf } from '../../rules/calories';
+import { isSameData } from '../../rules/isSameData';
 import { readLogForm, type LogFault, type LogForm } from '../../rules/logForm';
 import { totalMinutes, type Session } from '../../rules/training';
 import type { LogStart, OpenLog } from '../slices/log';
@@ -33,7 +34,7 @@ export const selectHasTriedToSave = (state: State): boolean => selectLog(state).
 
 export function selectHasChanges(state: State): boolean {
   const { form, untouched } = selectLog(state);
-  return JSON.stringify(form) !== JSON.stringify(untouched);
+  return !isSameData(form, untouched);
 }
 
 /** The weight that counts while the form's own is empty. */

@@ -1,6 +1,7 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Day, Time } from '../../rules/days';
+import { isSameData } from '../../rules/isSameData';
 import type { Pulse } from '../transactions/readPulse';
 
 export type OpeningFailure = 'unreadable' | 'tooNew';
@@ -26,9 +27,7 @@ const initialState: DiaryState = {
 /** A part that reads the same as before keeps its identity, so that nothing redraws for it. */
 function updatePulse(pulse: Pulse, parts: Partial<Pulse>): void {
   const before: Record<string, unknown> | undefined = original(pulse);
-  const changed = Object.entries(parts).filter(
-    ([name, part]) => JSON.stringify(part) !== JSON.stringify(before?.[name]),
-  );
+  const changed = Object.entries(parts).filter(([name, part]) => !isSameData(part, before?.[name]));
   Object.assign(pulse, Object.fromEntries(changed));
 }
 

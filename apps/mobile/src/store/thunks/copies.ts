@@ -1,12 +1,13 @@
 import { removeDatabaseFile } from '../../device/databaseFiles';
 import { readFlag, removeFlag, writeFlag, type Copy } from '../../device/flagStorage';
+import { isSameData } from '../../rules/isSameData';
 import type { Thunk } from '../state';
 
 // Nothing here can list a folder, so each copy is written down in order to be found again.
 
 async function readCopiesBesides(known?: Copy): Promise<Copy[]> {
   const copies = (await readFlag('copies')) ?? [];
-  return copies.filter((copy) => JSON.stringify(copy) !== JSON.stringify(known));
+  return copies.filter((copy) => !isSameData(copy, known));
 }
 
 export async function noteCopy(copy: Copy): Promise<void> {

@@ -1,4 +1,5 @@
 import { putReminder } from '../../db/reminderRepo';
+import { isSameData } from '../../rules/isSameData';
 import { Refusal } from '../../rules/refusal';
 import {
   alarmCount,
@@ -22,7 +23,7 @@ function issue(reminder: Reminder): Thunk {
     const canFire = reminder.enabled && !selectRemindersBlocked(getState());
     const issued = { ...reminder, scheduledIds: canFire ? await scheduler.schedule(reminder) : [] };
     const stored = selectReminders(getState())[reminder.kind];
-    if (JSON.stringify(issued) === JSON.stringify(stored)) return;
+    if (isSameData(issued, stored)) return;
     try {
       await dispatch(commit(({ sql }) => putReminder(sql, issued), readReminderPart));
     } catch (error) {
